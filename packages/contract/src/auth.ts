@@ -1,0 +1,52 @@
+import * as z from "zod";
+
+import { endpoint } from "./endpoint";
+import { line } from "./fields";
+import { digitCode } from "./typed-numbers";
+import { userSchema } from "./users";
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+export const identifierInput = z.object({ identifier: line("E-mail or phone", 1, 254) });
+export const signInInput = identifierInput.extend({ code: digitCode(SIGN_IN_CODE_LENGTH) });
+
+const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+const refreshInput = z.object({ refreshToken: z.string().max(200) });
+
+export const requestCode = endpoint({
+  method: "POST",
+  path: "/auth/code",
+  summary: "Send a one-time code to an e-mail address or phone number",
+  access: "public",
+  body: identifierInput,
+  reply: z.object({ identifier: z.string(), sentBy: z.enum(["email", "sms", "terminal"]) }),
+});
+
+export const verifyCode = endpoint({
+  method: "POST",
+  path: "/auth/verify",
+  summary: "Sign in with the code",
+  access: "public",
+  body: signInInput,
+  reply: tokensSchema.extend({ user: userSchema }),
+});
+
+export const refreshTokens = endpoint({
+  method: "POST",
+  path: "/auth/refresh",
+  summary: "Swap a refresh token for new tokens. Repeat the Idempotency-Key to recover a lost reply at any later time.",
+  access: "public",
+  body: refreshInput,
+  reply: tokensSchema,
+});
+
+export const signOut = endpoint({
+  method: "POST",
+  path: "/auth/sign-out",
+  summary: "End the session of a refresh token",
+  access: "public",
+  body: refreshInput,
+  repeatable: true,
+});

@@ -1,0 +1,168 @@
+import * as z from "zod";
+
+import { deliveryTermsInput } from "./delivery-terms";
+import { endpoint } from "./endpoint";
+import { sizeClassSchema } from "./fees";
+import { idParams, instant, pageOf, pageQuery, text } from "./fields";
+import { placeSchema } from "./geometry";
+import { photoUrlSchema } from "./photos";
+import { actorSchema, deliveryStateSchema } from "./transitions";
+import { digitCode } from "./typed-numbers";
+import { personSchema, roleSchema } from "./users";
+
+export const HANDOVER_CODE_LENGTH = 4;
+export const MAX_CODE_ATTEMPTS = 5;
+
+export const deliveryActionSchema = z.enum([
+  "edit",
+  "discard",
+  "pay",
+  "accept",
+  "cancel",
+  "pickup",
+  "deliver",
+  "report",
+  "share",
+  "chat",
+  "review",
+  "sendAgain",
+]);
+export type DeliveryAction = z.infer<typeof deliveryActionSchema>;
+
+/** A Delivery in a list. A visitor gets rounded points labelled by street or area, and no note. */
+export const deliverySchema = z.object({
+  id: z.string(),
+  state: deliveryStateSchema,
+  viewerRole: actorSchema.exclude(["system"]),
+  shipperId: z.string(),
+  shipper: personSchema,
+  travelerId: z.string().nullable(),
+  traveler: personSchema.nullable(),
+  pickup: placeSchema,
+  dropoff: placeSchema,
+  itemTitle: z.string(),
+  sizeClass: sizeClassSchema,
+  weightKg: z.number(),
+  note: z.string().nullable(),
+  photoUrls: z.array(z.string()),
+  readyAt: instant,
+  deliverBy: instant,
+  distanceKm: z.number(),
+  feeCents: z.number(),
+  /** The Traveler's share of the fee. */
+  earningCents: z.number(),
+  currency: z.literal("USD"),
+  pickupPhotoUrl: z.string().nullable(),
+  dropoffPhotoUrl: z.string().nullable(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+export const deliveryDetailSchema = deliverySchema.extend({
+  timeline: z.array(z.object({ state: deliveryStateSchema, by: actorSchema, at: instant })),
+  /** What the viewer can do now. */
+  actions: z.array(deliveryActionSchema),
+  /** For the Shipper alone, as are `trackingUrl` and `paymentId`. */
+  handoverCode: z.string().optional(),
+  /** Absolute, ending in `/t/<token>`. */
+  trackingUrl: z.string().optional(),
+  paymentId: z.string().nullish(),
+  /** What cancelling now would cost, while the Shipper can cancel. */
+  cancelTerms: z.object({ penaltyCents: z.number(), refundCents: z.number() }).optional(),
+  /** For the parties. At 0, code entry is locked. */
+  codeAttemptsLeft: z.number().optional(),
+  dispute: z
+    .object({ reason: z.string(), openedBy: actorSchema, openedAt: instant, resolution: z.string().nullable() })
+    .optional(),
+});
+export type DeliveryDetail = z.infer<typeof deliveryDetailSchema>;
+
+export const deliveryGroupSchema = z.enum(["active", "drafts", "ended"]);
+export type DeliveryGroup = z.infer<typeof deliveryGroupSchema>;
+
+export const handoverInput = z.object({ code: digitCode(HANDOVER_CODE_LENGTH), photoUrl: photoUrlSchema });
+export const problemReportInput = z.object({ reason: text("Description", 1, 1000) });
+
+const onDelivery = { params: idParams, reply: deliveryDetailSchema };
+
+export const createDelivery = endpoint({
+  method: "POST",
+  path: "/deliveries",
+  summary: "Create a draft",
+  body: deliveryTermsInput,
+  reply: deliveryDetailSchema,
+});
+
+export const listDeliveries = endpoint({
+  method: "GET",
+  path: "/deliveries",
+  summary: "The viewer's own Deliveries, newest first",
+  query: pageQuery.extend({ role: roleSchema.optional(), group: deliveryGroupSchema.optional() }),
+  reply: pageOf(deliverySchema),
+});
+
+export const getDelivery = endpoint({ ...onDelivery, method: "GET", path: "/deliveries/:id", summary: "One Delivery" });
+
+export const editDraft = endpoint({
+  ...onDelivery,
+  method: "PUT",
+  path: "/deliveries/:id",
+  summary: "Replace the terms of a draft",
+  body: deliveryTermsInput,
+});
+
+export const discardDraft = endpoint({
+  method: "DELETE",
+  path: "/deliveries/:id",
+  summary: "Discard a draft",
+  params: idParams,
+});
+
+export const payDelivery = endpoint({
+  ...onDelivery,
+  method: "POST",
+  path: "/deliveries/:id/pay",
+  summary: "Authorize the fee and open the job. 402 `card_declined`; 504 `payment_unknown` after two timeouts.",
+  body: z.object({ paymentMethod: z.string().regex(/^\w{1,100}$/, "Choose a card") }),
+});
+
+export const acceptDelivery = endpoint({
+  ...onDelivery,
+  method: "POST",
+  path: "/deliveries/:id/accept",
+  summary: "Take a job. 409 `job_gone` if it is no longer open; 403 `payout_method_needed`.",
+});
+
+export const cancelDelivery = endpoint({
+  ...onDelivery,
+  method: "POST",
+  path: "/deliveries/:id/cancel",
+  summary:
+    "Cancel as the Shipper, or give the job back as its Traveler. 409 `penalty_changed` if the cost has changed.",
+  body: z.object({ penaltyCents: z.number().int().min(0).optional() }),
+});
+
+export const pickUpDelivery = endpoint({
+  ...onDelivery,
+  method: "POST",
+  path: "/deliveries/:id/pickup",
+  summary: "Prove the pickup with a photo",
+  body: z.object({ photoUrl: photoUrlSchema }),
+});
+
+export const handOverDelivery = endpoint({
+  ...onDelivery,
+  method: "POST",
+  path: "/deliveries/:id/deliver",
+  summary: "Hand over with the code and a photo. 422 `wrong_code`; 423 `code_locked` from the fifth wrong one on.",
+  body: handoverInput,
+});
+
+export const reportProblem = endpoint({
+  ...onDelivery,
+  method: "POST",
+  path: "/deliveries/:id/report",
+  summary: "Report a problem, which opens a dispute",
+  body: problemReportInput,
+});

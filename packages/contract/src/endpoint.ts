@@ -1,0 +1,34 @@
+import * as z from "zod";
+
+export interface Endpoint {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  path: string;
+  summary: string;
+  /** Who may call. A signed-in user, unless it says otherwise. */
+  access?: "public" | "operator";
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** Left out when the reply is 204, with no body. */
+  reply?: z.ZodType;
+  /** The call changes nothing, or gives the same result by itself when repeated, so its reply need not be kept. */
+  repeatable?: true;
+}
+
+export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
+
+type Part = "params" | "query" | "body";
+
+/** What a caller passes. */
+export type CallOf<E extends Endpoint> = { [P in Part & keyof E]: z.input<E[P]> };
+/** What a handler receives, once checked. */
+export type RequestOf<E extends Endpoint> = { [P in Part & keyof E]: z.output<E[P]> };
+export type ReplyOf<E extends Endpoint> = E extends { reply: z.ZodType } ? z.output<E["reply"]> : void;
+
+export const errorSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** Messages by field, with paths joined by dots. */
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorBody = z.infer<typeof errorSchema>;

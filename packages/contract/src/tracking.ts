@@ -1,0 +1,58 @@
+import * as z from "zod";
+
+import { endpoint } from "./endpoint";
+import { idParams, instant, pageOf, pageQuery } from "./fields";
+import { pointSchema } from "./geometry";
+import { MINUTE, SECOND } from "./time";
+import { deliveryStateSchema } from "./transitions";
+
+export const PING_INTERVAL_MS = 15 * SECOND;
+export const MAX_PINGS_PER_BATCH = 500;
+const STALE_AFTER_MS = 2 * MINUTE;
+
+export const pingSchema = pointSchema.extend({ accuracyM: z.number(), recordedAt: instant });
+export type Ping = z.infer<typeof pingSchema>;
+
+/** Null while the newest ping is fresh. */
+export const lastSeenLabel = (ageMs: number): string | null =>
+  ageMs > STALE_AFTER_MS ? `Last seen ${Math.floor(ageMs / MINUTE)} min ago` : null;
+
+export const progressSchema = z.object({
+  state: deliveryStateSchema,
+  /** The newest ping while the item is being carried, with its age by the server's clock. */
+  position: pingSchema.extend({ ageMs: z.number() }).nullable(),
+  /** To the drop-off. Off the map it is an estimate, and has no road line. */
+  eta: z
+    .object({ arrivesAt: instant, minutes: z.number(), isEstimate: z.boolean(), polyline: z.string().nullable() })
+    .nullable(),
+});
+export type Progress = z.infer<typeof progressSchema>;
+
+export const uploadPings = endpoint({
+  method: "POST",
+  path: "/deliveries/:id/pings",
+  summary:
+    "Add pings: each is lat, lng, accuracyM and recordedAt. Unusable ones are dropped; 409 once the trip is over.",
+  params: idParams,
+  // Checked one by one, so that a bad ping cannot block the queue behind it.
+  body: z.array(z.unknown()).max(MAX_PINGS_PER_BATCH, `Send at most ${MAX_PINGS_PER_BATCH} pings at a time`),
+  reply: z.object({ accepted: z.number(), dropped: z.number(), state: deliveryStateSchema }),
+  repeatable: true,
+});
+
+export const listPings = endpoint({
+  method: "GET",
+  path: "/deliveries/:id/pings",
+  summary: "The trail, oldest first",
+  params: idParams,
+  query: pageQuery,
+  reply: pageOf(pingSchema.extend({ id: z.string(), deliveryId: z.string(), travelerId: z.string() })),
+});
+
+export const getProgress = endpoint({
+  method: "GET",
+  path: "/deliveries/:id/progress",
+  summary: "Where the Traveler is, and when they will arrive",
+  params: idParams,
+  reply: progressSchema,
+});

@@ -1,0 +1,8 @@
+export default {
+  printWidth: 120,
+  plugins: ["@trivago/prettier-plugin-sort-imports"],
+  importOrder: ["^node:", "^react", "<THIRD_PARTY_MODULES>", "^@tagalong/", "^@(server|tooling)?/", "^[./]"],
+  importOrderSeparation: true,
+  importOrderSortSpecifiers: true,
+  importOrderSideEffects: false,
+};
