@@ -1,0 +1,2 @@
+export { MapError } from "./errors";
+export type { Hop, Leg, Maps, MapsOptions, Places, Route, Router } from "./types";

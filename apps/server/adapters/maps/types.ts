@@ -1,0 +1,68 @@
+import type { MapInfo, Place, Point } from "@tagalong/contract";
+
+/** Figures are unrounded. */
+export interface Leg {
+  distanceKm: number;
+  durationMin: number;
+}
+
+export interface Route extends Leg {
+  /** Encoded, 5 digits. */
+  polyline: string;
+  /** One for each pair of neighbouring stops. */
+  legs: Leg[];
+}
+
+export type Hop = readonly [from: Point, to: Point];
+
+/** A leg's cost depends on its two ends alone, never on the stop before it. */
+export interface Router {
+  /** The drive through 2 to 20 stops, in order. Throws a `MapError`. */
+  route(stops: readonly Point[]): Promise<Route>;
+  /**
+   * The cost of each hop, or null where it is off the map or has no road route. Ask for all of them in one call:
+   * repeats are priced once, the rest in parallel, and answers are remembered. Throws only `map_unavailable`.
+   */
+  legs(hops: readonly Hop[]): Promise<(Leg | null)[]>;
+}
+
+export interface Places {
+  /** Best first. Matches what is typed so far. Throws only `map_unavailable`. */
+  search(text: string, near?: Point): Promise<Place[]>;
+  /** The point itself, labelled with the address there. Throws a `MapError`. */
+  reverse(point: Point): Promise<Place>;
+  /** The street or area, safe to show to strangers: no house number and no business. Null if unknown; never throws. */
+  areaOf(point: Point): Promise<string | null>;
+}
+
+export interface Tiles {
+  /** A gzipped vector tile, or null where there is nothing to draw. */
+  tile(zoom: number, x: number, y: number): Promise<Uint8Array | null>;
+}
+
+export interface Maps {
+  info: MapInfo;
+  router: Router;
+  places: Places;
+  tiles: Tiles;
+  close(): Promise<void>;
+}
+
+/** Takes one line of text, fit to print, for each step of an import. */
+export type OnProgress = (message: string) => void;
+
+export interface MapsOptions {
+  dataDir: string;
+  mapFile?: string;
+  valhallaUrl?: string;
+  photonUrl?: string;
+  styleUrl?: string;
+  onProgress?: OnProgress;
+}
+
+export interface ImportOptions {
+  dataDir: string;
+  /** The path or http(s) address of an .osm.pbf file. */
+  source: string;
+  onProgress?: OnProgress;
+}
