@@ -1,0 +1,92 @@
+import * as z from "zod";
+
+import { endpoint } from "./endpoint";
+import { sizeClassSchema } from "./fees";
+import { idParams, instant, instantInput, line, pageOf } from "./fields";
+import { placeInput, placeSchema } from "./geometry";
+import { maxDetourKmInput, minFeeCentsInput, polylineInput, sizesInput } from "./matching";
+
+export const MAX_SAVED_ROUTES = 20;
+
+export const routeNameInput = line("Name", 1, 60);
+
+export const travelerRouteInput = z.object({
+  /** "<start> to <end>", if left out. */
+  name: routeNameInput.optional(),
+  start: placeInput,
+  end: placeInput,
+  polyline: polylineInput,
+  maxDetourKm: maxDetourKmInput,
+  departAt: instantInput.nullish(),
+  size: sizesInput.optional(),
+  minFeeCents: minFeeCentsInput.optional(),
+  hideAgainstTravel: z.boolean().optional(),
+  /** Whether new jobs are announced. On, if left out. They are counted either way. */
+  alerts: z.boolean().optional(),
+});
+export type TravelerRouteInput = z.infer<typeof travelerRouteInput>;
+
+export const travelerRouteSchema = z.object({
+  id: z.string(),
+  travelerId: z.string(),
+  name: z.string(),
+  start: placeSchema,
+  end: placeSchema,
+  polyline: z.string(),
+  maxDetourKm: z.number(),
+  departAt: instant.nullable(),
+  size: z.array(sizeClassSchema),
+  minFeeCents: z.number(),
+  hideAgainstTravel: z.boolean(),
+  alerts: z.boolean(),
+  /** Jobs that fit, were posted since the route was last marked as seen, and are still open. */
+  newJobCount: z.number(),
+  createdAt: instant,
+});
+export type TravelerRoute = z.infer<typeof travelerRouteSchema>;
+
+const onRoute = { params: idParams, reply: travelerRouteSchema };
+
+export const saveTravelerRoute = endpoint({
+  method: "POST",
+  path: "/traveler-routes",
+  summary: `Save a route. 409 \`too_many_routes\` beyond ${MAX_SAVED_ROUTES}.`,
+  body: travelerRouteInput,
+  reply: travelerRouteSchema,
+});
+
+export const listTravelerRoutes = endpoint({
+  method: "GET",
+  path: "/traveler-routes",
+  summary: "All of the viewer's saved routes, newest first",
+  reply: pageOf(travelerRouteSchema),
+});
+
+export const getTravelerRoute = endpoint({
+  ...onRoute,
+  method: "GET",
+  path: "/traveler-routes/:id",
+  summary: "One saved route",
+});
+
+export const changeTravelerRoute = endpoint({
+  ...onRoute,
+  method: "PATCH",
+  path: "/traveler-routes/:id",
+  summary: "Rename or change a saved route",
+  body: travelerRouteInput.partial(),
+});
+
+export const markTravelerRouteSeen = endpoint({
+  ...onRoute,
+  method: "POST",
+  path: "/traveler-routes/:id/seen",
+  summary: "Set a saved route's count of new jobs back to zero",
+});
+
+export const deleteTravelerRoute = endpoint({
+  method: "DELETE",
+  path: "/traveler-routes/:id",
+  summary: "Delete a saved route",
+  params: idParams,
+});

@@ -1,0 +1,122 @@
+import * as z from "zod";
+
+import { deliverySchema } from "./deliveries";
+import { endpoint } from "./endpoint";
+import { idSchema, instant, instantInput } from "./fields";
+import { placeSchema } from "./geometry";
+import { polylineInput } from "./matching";
+
+export const MAX_DETOUR_JOBS = 20;
+export const MAX_TRIP_JOBS = 5;
+
+const jobIds = (max: number) =>
+  z
+    .array(idSchema)
+    .min(1, "Choose a job")
+    .max(max, `Choose at most ${max} jobs`)
+    .refine((ids) => new Set(ids).size === ids.length, "A job is listed twice");
+
+/** The trip that the Traveler is making anyway. It starts now if `departAt` is left out or past. */
+const ownTrip = z.object({ polyline: polylineInput, departAt: instantInput.nullish() });
+
+const extraCost = {
+  extraKm: z.number(),
+  /** Driving and a few minutes at each stop. Waiting for an item to be ready is `waitMin`. */
+  extraMin: z.number(),
+  waitMin: z.number(),
+  earningCents: z.number(),
+  /** Over the extra and the waiting minutes together. */
+  earningPerHourCents: z.number(),
+};
+
+export const detourSchema = z.discriminatedUnion("status", [
+  z.object({ jobId: z.string(), status: z.literal("found"), ...extraCost, meetsWindow: z.boolean() }),
+  /** `gone`: no longer open. `no_road`: off the map, or no road leads there. */
+  z.object({ jobId: z.string(), status: z.enum(["gone", "no_road"]) }),
+]);
+export type Detour = z.infer<typeof detourSchema>;
+
+export const detoursInput = ownTrip.extend({ jobIds: jobIds(MAX_DETOUR_JOBS) });
+export type DetoursInput = z.infer<typeof detoursInput>;
+
+export const findDetours = endpoint({
+  method: "POST",
+  path: "/jobs/detours",
+  summary: "What each job of a page would add to the trip by road, in the order asked",
+  body: detoursInput,
+  reply: z.object({ items: z.array(detourSchema) }),
+  repeatable: true,
+});
+
+export const stopKindSchema = z.enum(["pickup", "dropoff"]);
+export type StopKind = z.infer<typeof stopKindSchema>;
+
+const stopSchema = z.object({ jobId: z.string(), kind: stopKindSchema, itemTitle: z.string(), place: placeSchema });
+
+export const tripPlanSchema = z.discriminatedUnion("status", [
+  z.object({
+    status: z.literal("planned"),
+    stops: z.array(stopSchema.extend({ arriveAt: instant, waitMin: z.number() })),
+    /** From the start through every stop to the end. */
+    polyline: z.string(),
+    distanceKm: z.number(),
+    departAt: instant,
+    arriveAt: instant,
+    ...extraCost,
+  }),
+  z.object({
+    status: z.literal("impossible"),
+    /** `too_late`: a job misses its window even alone. `windows_clash`: each fits alone, but not all together. */
+    reason: z.enum(["gone", "no_road", "too_late", "windows_clash"]),
+    /** Fit to show. */
+    message: z.string(),
+    /** The jobs at fault. For a clash, the fewest to leave out. */
+    jobIds: z.array(z.string()),
+  }),
+]);
+export type TripPlan = z.infer<typeof tripPlanSchema>;
+
+export const tripPlanInput = ownTrip.extend({ jobIds: jobIds(MAX_TRIP_JOBS) });
+export type TripPlanInput = z.infer<typeof tripPlanInput>;
+
+export const planTrip = endpoint({
+  method: "POST",
+  path: "/trips/plan",
+  summary: "The quickest order of stops that meets every window, or the reason that there is none",
+  body: tripPlanInput,
+  reply: tripPlanSchema,
+  repeatable: true,
+});
+
+const plannedStop = z.object({ jobId: idSchema, kind: stopKindSchema });
+export type PlannedStop = z.infer<typeof plannedStop>;
+
+const picksUpThenDropsOff = (stops: PlannedStop[]): boolean =>
+  stops.every(({ jobId }) => {
+    const kinds = stops.filter((stop) => stop.jobId === jobId).map((stop) => stop.kind);
+    return kinds.join() === "pickup,dropoff";
+  });
+
+export const acceptTrip = endpoint({
+  method: "POST",
+  path: "/trips/accept",
+  summary: "Accept the jobs of a plan and remember the order of its stops. 403 `payout_method_needed`.",
+  body: z.object({
+    stops: z
+      .array(plannedStop)
+      .min(1, "Choose a job")
+      .max(2 * MAX_TRIP_JOBS, { error: `Choose at most ${MAX_TRIP_JOBS} jobs`, abort: true })
+      .refine(picksUpThenDropsOff, "Each job needs one pickup, then one drop-off"),
+  }),
+  reply: z.object({ won: z.array(deliverySchema), goneJobIds: z.array(z.string()) }),
+});
+
+export const remainingStopSchema = stopSchema.extend({ readyAt: instant, deliverBy: instant });
+export type RemainingStop = z.infer<typeof remainingStopSchema>;
+
+export const listRemainingStops = endpoint({
+  method: "GET",
+  path: "/me/stops",
+  summary: "The Traveler's remaining stops, next first. Planned trips keep their order; other jobs fit in by deadline.",
+  reply: z.object({ items: z.array(remainingStopSchema) }),
+});
