@@ -1,5 +1,6 @@
-import { type SizeClass, sizeClassSchema } from "@tagalong/contract";
 import FlatQueue from "flatqueue";
+
+import { type SizeClass, sizeClassSchema } from "@tagalong/contract";
 
 import type { Area } from "./areas";
 import { type Cell, vectorAt } from "./cell";
