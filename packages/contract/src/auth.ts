@@ -40,6 +40,7 @@ export const refreshTokens = endpoint({
   access: "public",
   body: refreshInput,
   reply: tokensSchema,
+  repeatable: true,
 });
 
 export const signOut = endpoint({

@@ -1,4 +1,5 @@
 export * from "./auth";
+export * from "./chat";
 export * from "./deliveries";
 export * from "./delivery-terms";
 export * from "./endpoint";
@@ -8,6 +9,7 @@ export * from "./geometry";
 export * from "./maps";
 export * from "./matching";
 export * from "./messages";
+export * from "./notices";
 export * from "./photos";
 export * from "./time";
 export * from "./tracking";

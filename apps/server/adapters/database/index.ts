@@ -1,0 +1,25 @@
+import { CamelCasePlugin, Kysely, type Transaction as KyselyTransaction, PostgresDialect } from "kysely";
+
+import { openEmbeddedPool } from "./embedded";
+import { openPostgresPool } from "./postgres";
+import type { Tables } from "./tables";
+
+export { DataFolderInUseError } from "./folder-lock";
+export { migrate } from "./migrate";
+export { deleteOlderThan } from "./retention";
+export type * from "./tables";
+
+/** The database, or a transaction on it. */
+export type Database = Kysely<Tables>;
+export type Transaction = KyselyTransaction<Tables>;
+
+export async function openDatabase(where: { databaseUrl?: string; dataDir: string }): Promise<Database> {
+  const pool = where.databaseUrl ? await openPostgresPool(where.databaseUrl) : await openEmbeddedPool(where.dataDir);
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  // Kysely ends its pool on `destroy` only once it has used it.
+  await db.connection().execute(() => Promise.resolve());
+  return db;
+}

@@ -1,0 +1,10 @@
+import type { PostgresPoolClient } from "kysely";
+
+type Query = (
+  sql: string,
+  parameters: unknown[],
+) => Promise<{ command?: string; rowCount: number | null; rows: unknown[] }>;
+
+/** Kysely's client type also covers cursors, which nothing here uses. */
+export const poolClient = (query: Query, release: () => void): PostgresPoolClient =>
+  ({ query, release }) as unknown as PostgresPoolClient;

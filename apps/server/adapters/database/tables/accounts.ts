@@ -1,0 +1,58 @@
+import type { Generated, Selectable } from "kysely";
+
+import type { NoticeKind, Role } from "@tagalong/contract";
+
+export interface AccountTables {
+  users: {
+    id: string;
+    displayName: Generated<string>;
+    photoId: string | null;
+    phone: string | null;
+    email: string | null;
+    activeRole: Generated<Role>;
+    payoutReady: Generated<boolean>;
+    noticesEnabled: Generated<boolean>;
+    ratingSum: Generated<number>;
+    ratingCount: Generated<number>;
+    completedCount: Generated<number>;
+    createdAt: Date;
+    suspendedAt: Date | null;
+    deletedAt: Date | null;
+  };
+  photos: {
+    id: string;
+    /** Null once the photo is being removed. */
+    ownerId: string | null;
+    createdAt: Date;
+    /** When to check whether anything still shows it. */
+    sweepAt: Date | null;
+  };
+  signInCodes: { identifierHash: string; codeHash: string; expiresAt: Date };
+  signInAttempts: { subjectHash: string; expiresAt: Date };
+  sessionTokens: {
+    refreshHash: string;
+    accessHash: string;
+    sessionId: string;
+    userId: string;
+    accessExpiresAt: Date;
+    expiresAt: Date;
+    usedAt: Date | null;
+    usedWithKeyHash: string | null;
+  };
+  keptReplies: { keyHash: string; requestHash: string; sealedReply: string | null; startedAt: Date };
+  notices: {
+    id: string;
+    position: Generated<number>;
+    userId: string;
+    aboutUserId: string | null;
+    kind: NoticeKind;
+    targetId: string | null;
+    title: string;
+    body: string;
+    createdAt: Date;
+    pushed: Generated<boolean>;
+    seen: Generated<boolean>;
+  };
+}
+
+export type UserRow = Selectable<AccountTables["users"]>;

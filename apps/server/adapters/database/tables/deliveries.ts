@@ -1,0 +1,72 @@
+import type { Generated, GeneratedAlways, Selectable } from "kysely";
+
+import type { Actor, DeliveryGroup, DeliveryState, SizeClass } from "@tagalong/contract";
+
+export interface DeliveryTables {
+  deliveries: {
+    id: string;
+    shipperId: string;
+    travelerId: string | null;
+    state: DeliveryState;
+    pickupLat: number;
+    pickupLng: number;
+    pickupLabel: string;
+    /** The street or area that visitors see in place of the label. */
+    pickupArea: string;
+    dropoffLat: number;
+    dropoffLng: number;
+    dropoffLabel: string;
+    dropoffArea: string;
+    itemTitle: string;
+    sizeClass: SizeClass;
+    weightKg: number;
+    note: string | null;
+    photoIds: Generated<string[]>;
+    readyAt: Date;
+    deliverBy: Date;
+    distanceKm: number;
+    feeCents: number;
+    handoverCode: string;
+    wrongCodes: Generated<number>;
+    trackingToken: string;
+    paymentId: string | null;
+    pickupPhotoId: string | null;
+    dropoffPhotoId: string | null;
+    trailErased: Generated<boolean>;
+    createdAt: Date;
+    updatedAt: Date;
+    pickedUpAt: Date | null;
+    deliveredAt: Date | null;
+    /** Null again while a dispute is open. */
+    closedAt: Date | null;
+    discardedAt: Date | null;
+    listGroup: GeneratedAlways<DeliveryGroup | "discarded">;
+  };
+  deliveryEvents: { deliveryId: string; position: Generated<number>; state: DeliveryState; actor: Actor; at: Date };
+  disputes: {
+    deliveryId: string;
+    reason: string;
+    openedBy: Actor;
+    openedAt: Date;
+    resolution: string | null;
+    refundCents: number | null;
+    travelerPayCents: number | null;
+    resolvedBy: string | null;
+    resolvedAt: Date | null;
+  };
+  pings: { deliveryId: string; recordedAt: Date; id: Generated<string>; lat: number; lng: number; accuracyM: number };
+  messages: {
+    id: string;
+    deliveryId: string;
+    /** Whose turn at the job it belongs to: the next Traveler sees none of it. */
+    travelerId: string;
+    position: number;
+    senderId: string;
+    recipientId: string;
+    body: string;
+    sentAt: Date;
+    read: Generated<boolean>;
+  };
+}
+
+export type DeliveryRow = Selectable<DeliveryTables["deliveries"]>;

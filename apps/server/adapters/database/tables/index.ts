@@ -1,0 +1,13 @@
+import type { AccountTables } from "./accounts";
+import type { DeliveryTables } from "./deliveries";
+import type { SocialTables } from "./social";
+
+export type * from "./accounts";
+export type * from "./deliveries";
+export type * from "./social";
+
+export type Tables = AccountTables &
+  DeliveryTables &
+  SocialTables & {
+    migrations: { name: string };
+  };

@@ -1,0 +1,3 @@
+export interface SocialTables {
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+}

@@ -1,0 +1,2 @@
+export { createFilePhotoStore } from "./files";
+export type { PhotoStore } from "./photo-store";

@@ -1,0 +1,35 @@
+import type { Clock } from "./adapters/clock";
+import type { CodeSender } from "./adapters/code-sender";
+import type { Database } from "./adapters/database";
+import type { Log } from "./adapters/log";
+import type { PhotoStore } from "./adapters/photo-store";
+import type { PushChannel } from "./adapters/push-channel";
+import type { Settings } from "./settings";
+
+/** Everything that a feature may touch outside itself. */
+export interface Context {
+  settings: Settings;
+  /** PUBLIC_URL, or else the listening address once there is one. */
+  publicUrl: string;
+  db: Database;
+  clock: Clock;
+  log: Log;
+  codeSender: CodeSender;
+  photoStore: PhotoStore;
+  push: PushChannel;
+}
+
+/** The signed-in user behind a request. */
+export interface Viewer {
+  id: string;
+  isOperator: boolean;
+}
+
+/** Work that falls due. Several servers may run one task at once, and any run may be cut short. */
+export interface DueTask {
+  name: string;
+  /** How long to rest once nothing is due. */
+  everyMs: number;
+  /** Does a bounded amount, and resolves to how much that was. */
+  run(context: Context): Promise<number>;
+}

@@ -1,0 +1,16 @@
+import type { Context, DueTask } from "./context";
+import { authRoutes, authTasks } from "./features/auth";
+import { noticeRoutes, noticeTasks } from "./features/notices";
+import { photoRoutes, photoTasks } from "./features/photos";
+import { userRoutes } from "./features/users";
+import type { Api } from "./http/api";
+import { forgetOldReplies } from "./http/idempotency";
+
+export const featureRoutes: ((api: Api, context: Context) => void | Promise<void>)[] = [
+  authRoutes,
+  userRoutes,
+  photoRoutes,
+  noticeRoutes,
+];
+
+export const dueTasks: DueTask[] = [forgetOldReplies, ...authTasks, ...photoTasks, ...noticeTasks];

@@ -1,0 +1,79 @@
+import { sql } from "kysely";
+
+import { HOUR, MINUTE, SIGN_IN_CODE_LENGTH, after } from "@tagalong/contract";
+
+import type { Transaction } from "@server/adapters/database";
+import type { Context } from "@server/context";
+import { ApiError } from "@server/lib/errors";
+import type { Identifier } from "@server/lib/identifier";
+import { digest, randomDigits } from "@server/lib/secrets";
+
+const CODE_LIFETIME_MS = 10 * MINUTE;
+
+const limits = {
+  sendsToIdentifier: { max: 5, windowMs: 15 * MINUTE, message: "Too many codes were sent." },
+  sendsFromAddress: { max: 100, windowMs: HOUR, message: "Too many codes were requested from this network." },
+  wrongCodes: { max: 5, windowMs: 15 * MINUTE, message: "Too many wrong codes." },
+};
+
+/** Refuses a subject that is at its limit. Otherwise returns a function that counts one attempt against it. */
+async function checkLimit(
+  tx: Transaction,
+  now: Date,
+  name: keyof typeof limits,
+  subject: string,
+): Promise<() => Promise<unknown>> {
+  const { max, windowMs, message } = limits[name];
+  const subjectHash = digest(name, subject);
+  // Parallel requests, on any server, count one after another.
+  await sql`select pg_advisory_xact_lock(hashtextextended(${subjectHash}, 0))`.execute(tx);
+  const recent = await tx
+    .selectFrom("signInAttempts")
+    .select("expiresAt")
+    .where("subjectHash", "=", subjectHash)
+    .where("expiresAt", ">", now)
+    .orderBy("expiresAt")
+    .execute();
+  if (recent[0] && recent.length >= max) {
+    const minutes = Math.ceil((recent[0].expiresAt.getTime() - now.getTime()) / MINUTE);
+    throw new ApiError(429, "rate_limited", `${message} Try again in ${minutes} min.`);
+  }
+  return () =>
+    tx
+      .insertInto("signInAttempts")
+      .values({ subjectHash, expiresAt: after(now, windowMs) })
+      .execute();
+}
+
+/** A new code replaces the last one. */
+export async function issueCode({ db, clock }: Context, { value }: Identifier, address: string): Promise<string> {
+  const code = randomDigits(SIGN_IN_CODE_LENGTH);
+  const now = clock.now();
+  const issued = { codeHash: digest(value, code), expiresAt: after(now, CODE_LIFETIME_MS) };
+  await db.transaction().execute(async (tx) => {
+    const countForAddress = await checkLimit(tx, now, "sendsFromAddress", address);
+    const countForIdentifier = await checkLimit(tx, now, "sendsToIdentifier", value);
+    await countForAddress();
+    await countForIdentifier();
+    await tx
+      .insertInto("signInCodes")
+      .values({ identifierHash: digest(value), ...issued })
+      .onConflict((conflict) => conflict.column("identifierHash").doUpdateSet(issued))
+      .execute();
+  });
+  return code;
+}
+
+/** Uses the code up if it is right, and counts the try if it is not. Either way the transaction must commit. */
+export async function redeemCode(tx: Transaction, now: Date, { value }: Identifier, code: string): Promise<boolean> {
+  const countWrongCode = await checkLimit(tx, now, "wrongCodes", value);
+  const redeemed = await tx
+    .deleteFrom("signInCodes")
+    .where("identifierHash", "=", digest(value))
+    .where("codeHash", "=", digest(value, code))
+    .where("expiresAt", ">", now)
+    .returning("identifierHash")
+    .executeTakeFirst();
+  if (!redeemed) await countWrongCode();
+  return redeemed !== undefined;
+}

@@ -1,0 +1,3 @@
+export { authTasks } from "./expiry";
+export { authRoutes } from "./routes";
+export { createAuthenticator, endSessionsOf, startSession } from "./sessions";

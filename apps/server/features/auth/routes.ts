@@ -1,0 +1,51 @@
+import { refreshTokens, requestCode, signOut, verifyCode } from "@tagalong/contract";
+
+import type { Context } from "@server/context";
+import { findOrCreateUser, toUser } from "@server/features/users";
+import type { Api } from "@server/http/api";
+import { readIdempotencyKey } from "@server/http/idempotency";
+import { ApiError, invalidField } from "@server/lib/errors";
+import { type Identifier, parseIdentifier } from "@server/lib/identifier";
+
+import { issueCode, redeemCode } from "./codes";
+import { endSession, rotateTokens, startSession } from "./sessions";
+
+export function authRoutes(api: Api, context: Context): void {
+  const { db, clock, settings, codeSender } = context;
+
+  function readIdentifier(typed: string): Identifier {
+    const identifier = parseIdentifier(typed, settings.PHONE_REGION);
+    if (!identifier) throw invalidField("identifier", "Enter an e-mail address, or a phone number with its area code");
+    return identifier;
+  }
+
+  api.route(requestCode, async ({ body, request }) => {
+    const identifier = readIdentifier(body.identifier);
+    const code = await issueCode(context, identifier, request.ip);
+    const sentBy = await codeSender.send(identifier, code).catch((err: unknown) => {
+      request.log.error({ err }, "a sign-in code could not be sent");
+      throw new ApiError(502, "code_not_sent", "The code could not be sent. Try again in a moment.");
+    });
+    return { identifier: identifier.value, sentBy };
+  });
+
+  api.route(verifyCode, async ({ body }) => {
+    const identifier = readIdentifier(body.identifier);
+    const session = await db.transaction().execute(async (tx) => {
+      const now = clock.now();
+      if (!(await redeemCode(tx, now, identifier, body.code))) return null;
+      const user = await findOrCreateUser(tx, now, identifier);
+      return { ...(await startSession(tx, now, user.id)), user: toUser(settings, user) };
+    });
+    if (!session) throw invalidField("code", "This code is wrong or has expired");
+    return session;
+  });
+
+  api.route(refreshTokens, async ({ body, request }) => {
+    const tokens = await rotateTokens(context, body.refreshToken, readIdempotencyKey(request));
+    if (!tokens) throw new ApiError(401, "signed_out", "Sign in again to continue");
+    return tokens;
+  });
+
+  api.route(signOut, ({ body }) => endSession(context, body.refreshToken));
+}

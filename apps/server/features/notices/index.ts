@@ -1,0 +1,2 @@
+export { type NewNotice, eraseNoticesOf, noticeTasks, notify } from "./notices";
+export { noticeRoutes } from "./routes";

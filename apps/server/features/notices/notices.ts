@@ -1,0 +1,65 @@
+import { randomUUID } from "node:crypto";
+
+import { sql } from "kysely";
+
+import { DAY, HOUR, type NoticeKind, SECOND, before } from "@tagalong/contract";
+
+import { type Database, type Transaction, deleteOlderThan } from "@server/adapters/database";
+import type { Context, DueTask } from "@server/context";
+
+const KEPT_MS = 3 * DAY;
+
+export interface NewNotice {
+  userId: string;
+  kind: NoticeKind;
+  targetId: string | null;
+  title: string;
+  body: string;
+  /** Whose name, words or item it quotes, so that it goes when their account does. */
+  aboutUserId: string | null;
+}
+
+/** Call it in the transaction of the change, so that a notice exists exactly when its cause does. */
+export async function notify(db: Database, now: Date, notice: NewNotice): Promise<void> {
+  const { userId, aboutUserId, kind, targetId, title, body } = notice;
+  await sql`
+    insert into notices (id, user_id, about_user_id, kind, target_id, title, body, created_at)
+    select ${randomUUID()}, id, ${aboutUserId}, ${kind}, ${targetId}, ${title}, ${body}, ${now}
+    from users where id = ${userId} and notices_enabled and deleted_at is null`.execute(db);
+}
+
+export async function eraseNoticesOf(tx: Transaction, userId: string): Promise<void> {
+  await tx.deleteFrom("notices").where("userId", "=", userId).execute();
+  await tx.deleteFrom("notices").where("aboutUserId", "=", userId).execute();
+}
+
+/** Each notice is offered to the channel once. A failure is silent: the app polls for them as well. */
+async function pushNotices({ db, push }: Context): Promise<number> {
+  const waiting = db
+    .selectFrom("notices")
+    .select("id")
+    .where(sql<boolean>`not pushed`)
+    .orderBy("position");
+  const claimed = await db
+    .updateTable("notices")
+    .set({ pushed: true })
+    .where(sql<boolean>`id = any(array(${waiting.limit(200).forUpdate().skipLocked()}))`)
+    .returningAll()
+    .execute();
+  claimed.sort((a, b) => a.position - b.position);
+  await Promise.allSettled(
+    claimed.map(({ id, userId, title, body, kind, targetId }) =>
+      push.send(userId, title, body, { id, kind, targetId }),
+    ),
+  );
+  return claimed.length;
+}
+
+export const noticeTasks: DueTask[] = [
+  { name: "push notices", everyMs: SECOND, run: pushNotices },
+  {
+    name: "erase old notices",
+    everyMs: HOUR,
+    run: ({ db, clock }) => deleteOlderThan(db, "notices", "createdAt", before(clock.now(), KEPT_MS)),
+  },
+];

@@ -1,0 +1,42 @@
+import { sql } from "kysely";
+
+import { MINUTE } from "@tagalong/contract";
+
+import type { Context, DueTask } from "@server/context";
+
+import { storeKeys } from "./photos";
+
+const isShown = sql<boolean>`(
+  exists (select from users where photo_id = photos.id)
+  or exists (select from deliveries where photo_ids @> array[photos.id])
+  or exists (select from deliveries where pickup_photo_id = photos.id)
+  or exists (select from deliveries where dropoff_photo_id = photos.id))`;
+
+/** Removes photos that nothing shows. */
+export async function sweepPhotos({ db, clock, photoStore }: Context): Promise<number> {
+  const { due, unused } = await db.transaction().execute(async (tx) => {
+    const rows = await tx
+      .selectFrom("photos")
+      .select("id")
+      .where("sweepAt", "<=", clock.now())
+      .limit(50)
+      .forUpdate()
+      .skipLocked()
+      .execute();
+    const ids = rows.map(({ id }) => id);
+    if (ids.length === 0) return { due: 0, unused: [] };
+    const mine = sql<boolean>`id = any(${ids})`;
+    await tx.updateTable("photos").set({ sweepAt: null }).where(mine).where(isShown).execute();
+    // With no owner a photo cannot be put to use again, so its files can go outside the transaction.
+    const disowned = tx.updateTable("photos").set({ ownerId: null }).where(mine).where("sweepAt", "is not", null);
+    return { due: ids.length, unused: await disowned.returning("id").execute() };
+  });
+
+  for (const { id } of unused) {
+    await Promise.all(Object.values(storeKeys(id)).map((key) => photoStore.remove(key)));
+    await db.deleteFrom("photos").where("id", "=", id).execute();
+  }
+  return due;
+}
+
+export const photoTasks: DueTask[] = [{ name: "sweep unused photos", everyMs: MINUTE, run: sweepPhotos }];

@@ -1,0 +1,47 @@
+import { sql } from "kysely";
+
+import { type Person, messages } from "@tagalong/contract";
+
+import type { Database, UserRow } from "@server/adapters/database";
+import { photoUrlOf } from "@server/features/photos";
+
+export const personColumns = [
+  "users.id",
+  "users.displayName",
+  "users.photoId",
+  "users.ratingSum",
+  "users.ratingCount",
+  "users.completedCount",
+  "users.deletedAt",
+] as const;
+
+type PersonRow = Pick<
+  UserRow,
+  "id" | "displayName" | "photoId" | "ratingSum" | "ratingCount" | "completedCount" | "deletedAt"
+>;
+
+export const toPerson = (row: PersonRow): Person => ({
+  id: row.id,
+  displayName: row.deletedAt ? messages.formerMember : row.displayName,
+  photoUrl: photoUrlOf(row.photoId),
+  ratingAvg: row.ratingCount === 0 ? 0 : row.ratingSum / row.ratingCount,
+  ratingCount: row.ratingCount,
+  completedCount: row.completedCount,
+  isFormerMember: row.deletedAt !== null,
+});
+
+/** Loads the users in one query, and returns a function that finds each by id. */
+export async function loadPeople(db: Database, ids: (string | null)[]): Promise<(id: string) => Person> {
+  const wanted = [...new Set(ids)].filter((id) => id !== null);
+  const query = db
+    .selectFrom("users")
+    .select(personColumns)
+    .where(sql<boolean>`id = any(${wanted})`);
+  const rows = wanted.length > 0 ? await query.execute() : [];
+  const people = new Map(rows.map((row) => [row.id, toPerson(row)]));
+  return (id) => {
+    const person = people.get(id);
+    if (!person) throw new Error(`User ${id} was not loaded`);
+    return person;
+  };
+}

@@ -1,0 +1,50 @@
+import rateLimit from "@fastify/rate-limit";
+import type { FastifyInstance } from "fastify";
+
+import { type Endpoint, MINUTE } from "@tagalong/contract";
+
+import type { Context, Viewer } from "@server/context";
+import { createAuthenticator } from "@server/features/auth";
+import { ApiError, notFound } from "@server/lib/errors";
+
+declare module "fastify" {
+  interface FastifyRequest {
+    viewer: Viewer | null;
+  }
+  interface FastifyContextConfig {
+    access?: Endpoint["access"];
+    /** For files that a browser fetches by the dozen, such as map tiles. */
+    unmetered?: boolean;
+  }
+}
+
+/** Finds the viewer, counts the request against their limit, and refuses those whom the route is not for. */
+export async function guardRoutes(app: FastifyInstance, context: Context): Promise<void> {
+  await app.register(rateLimit, {
+    global: false,
+    max: context.settings.RATE_LIMIT_PER_MINUTE,
+    timeWindow: MINUTE,
+    cache: 200_000,
+    keyGenerator: (request) => request.viewer?.id ?? request.ip,
+  });
+  const countRequest = app.createRateLimit();
+  const authenticate = createAuthenticator(context);
+
+  app.decorateRequest("viewer", null);
+  app.addHook("onRequest", async (request, reply) => {
+    const { access, unmetered } = request.routeOptions.config;
+    const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+    if (token && access !== "public") request.viewer = await authenticate(token);
+
+    const limit = unmetered ? null : await countRequest(request);
+    if (limit && !limit.isAllowed && limit.isExceeded) {
+      reply.header("retry-after", limit.ttlInSeconds);
+      throw new ApiError(429, "rate_limited", "Too many requests. Try again in a minute.");
+    }
+
+    reply.header("cache-control", "no-store");
+    if (access === "public") return;
+    if (!request.viewer) throw new ApiError(401, "signed_out", "Sign in to continue");
+    if (access === "operator" && !request.viewer.isOperator) throw notFound();
+  });
+}

@@ -1,0 +1,41 @@
+import { join } from "node:path";
+
+import { systemClock } from "./adapters/clock";
+import { createCodeSender } from "./adapters/code-sender";
+import { migrate, openDatabase } from "./adapters/database";
+import { createLog } from "./adapters/log";
+import { createFilePhotoStore } from "./adapters/photo-store";
+import { createLocalPushChannel } from "./adapters/push-channel";
+import type { Context } from "./context";
+import type { Settings } from "./settings";
+
+/** The one place that builds the adapters. Tests and benchmarks replace some through `given`. */
+export async function openContext(settings: Settings, given: Partial<Context> = {}): Promise<Context> {
+  const db = await openDatabase({ databaseUrl: settings.DATABASE_URL, dataDir: settings.DATA_DIR });
+  try {
+    await migrate(db);
+    const clock = given.clock ?? systemClock;
+    return {
+      settings,
+      publicUrl: settings.PUBLIC_URL ?? `http://${settings.HOST}:${settings.PORT}`,
+      db,
+      clock,
+      log: createLog(settings.LOG_LEVEL),
+      codeSender: createCodeSender({
+        smtpUrl: settings.SMTP_URL,
+        mailFrom: settings.MAIL_FROM,
+        smsWebhookUrl: settings.SMS_WEBHOOK_URL,
+      }),
+      photoStore: createFilePhotoStore(join(settings.DATA_DIR, "photos")),
+      push: createLocalPushChannel(),
+      ...given,
+    };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+export async function closeContext(context: Context): Promise<void> {
+  await context.db.destroy();
+}

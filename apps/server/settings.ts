@@ -1,0 +1,60 @@
+import { resolve } from "node:path";
+
+import { type CountryCode, isSupportedCountry } from "libphonenumber-js";
+import * as z from "zod";
+
+import { SetupError } from "./lib/errors";
+import { parseIdentifier } from "./lib/identifier";
+
+const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `must be a URL such as ${example}` });
+const webUrl = url(/^https?$/, "https://example.com");
+const wholeNumber = (min: number, max: number) =>
+  z.coerce
+    .number({ error: `must be a whole number from ${min} to ${max}` })
+    .int()
+    .min(min)
+    .max(max);
+
+const environmentSchema = z.object({
+  PORT: wholeNumber(0, 65_535).default(3000),
+  HOST: z.string().default("127.0.0.1"),
+  PUBLIC_URL: webUrl.transform((address) => address.replace(/\/+$/, "")).optional(),
+  DATA_DIR: z.string().default("data"),
+  DATABASE_URL: url(/^postgres(ql)?$/, "postgres://user:password@host/tagalong").optional(),
+  MAP_FILE: z.string().optional(),
+  VALHALLA_URL: webUrl.optional(),
+  PHOTON_URL: webUrl.optional(),
+  MAP_STYLE_URL: webUrl.optional(),
+  SMTP_URL: url(/^smtps?$/, "smtps://user:password@host").optional(),
+  MAIL_FROM: z.string().default("Tagalong <tagalong@localhost>"),
+  SMS_WEBHOOK_URL: webUrl.optional(),
+  PHONE_REGION: z
+    .string()
+    .toUpperCase()
+    .pipe(z.custom<CountryCode>((code) => isSupportedCountry(code as string), "must be a country code such as US"))
+    .default("US"),
+  OPERATORS: z.string().default(""),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(600),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+});
+
+export type Settings = Omit<z.output<typeof environmentSchema>, "OPERATORS"> & { OPERATORS: string[] };
+
+function readOperators(list: string, region: CountryCode): string[] {
+  return list
+    .split(",")
+    .filter((entry) => entry.trim())
+    .map((entry) => {
+      const identifier = parseIdentifier(entry, region);
+      if (!identifier) throw new SetupError(`OPERATORS: "${entry.trim()}" is not an e-mail address or phone number`);
+      return identifier.value;
+    });
+}
+
+/** An empty variable counts as unset. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  if (error) throw new SetupError(error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join("\n"));
+  return { ...data, DATA_DIR: resolve(data.DATA_DIR), OPERATORS: readOperators(data.OPERATORS, data.PHONE_REGION) };
+}

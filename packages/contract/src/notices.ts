@@ -1,0 +1,43 @@
+import * as z from "zod";
+
+import { endpoint } from "./endpoint";
+import { idSchema, instant, line, pageOf } from "./fields";
+
+export const MAX_NOTICES_PER_POLL = 50;
+
+/** Says what `targetId` is: a Delivery for `delivery` and `message`, a user for `review`, a saved route for `route`. */
+export const noticeKindSchema = z.enum(["delivery", "message", "review", "route", "wallet", "account"]);
+export type NoticeKind = z.infer<typeof noticeKindSchema>;
+
+export const noticeSchema = z.object({
+  id: z.string(),
+  kind: noticeKindSchema,
+  targetId: z.string().nullable(),
+  title: z.string(),
+  body: z.string(),
+  createdAt: instant,
+});
+export type Notice = z.infer<typeof noticeSchema>;
+
+export const listNotices = endpoint({
+  method: "GET",
+  path: "/notices",
+  summary: "The oldest notices not yet marked as seen",
+  reply: pageOf(noticeSchema),
+});
+
+export const markNoticesSeen = endpoint({
+  method: "POST",
+  path: "/notices/seen",
+  summary: "Mark notices as seen",
+  body: z.object({ ids: z.array(idSchema).max(MAX_NOTICES_PER_POLL) }),
+  repeatable: true,
+});
+
+export const registerDevice = endpoint({
+  method: "PUT",
+  path: "/me/device",
+  summary: "Give the push channel this device's token",
+  body: z.object({ token: line("Token", 1, 500) }),
+  repeatable: true,
+});

@@ -1,0 +1,35 @@
+import { fileURLToPath } from "node:url";
+
+import { defineConfig } from "vitest/config";
+
+import { findPostgres } from "./tooling/find-postgres.ts";
+
+const folder = (path) => fileURLToPath(new URL(path, import.meta.url));
+const project = (name, include, test) => ({ extends: true, test: { name, include, globalSetup: [], ...test } });
+
+const hasPostgres = Boolean(process.env.TEST_DATABASE_URL || findPostgres());
+if (!hasPostgres)
+  console.warn("PostgreSQL is not installed, so the server's tests run on the embedded database alone.");
+
+// Tests of features, the HTTP layer and the database run on both databases; the rest need neither, or choose their own.
+const onDatabase = ["apps/server/{features,http,access,adapters/database,adapters/payment-gateway}/**/*.test.ts"];
+const pure = ["**/*.unit.test.ts"];
+const withoutPure = { exclude: pure };
+
+export default defineConfig({
+  resolve: { alias: { "@server": folder("apps/server"), "@tooling": folder("tooling") } },
+  test: {
+    globalSetup: ["tooling/test-setup.ts"],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    projects: [
+      project("unit", ["{packages,apps/server,bench,tooling}/**/*.test.ts"], {
+        exclude: ["**/node_modules", ...onDatabase],
+      }),
+      project("pure", ["apps/server/features/**/*.unit.test.ts"]),
+      project("embedded", onDatabase, withoutPure),
+      ...(hasPostgres ? [project("postgres", onDatabase, { ...withoutPure, env: { TEST_ON_POSTGRES: "1" } })] : []),
+      project("e2e", ["e2e/**/*.test.ts"]),
+    ],
+  },
+});
