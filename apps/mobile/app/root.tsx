@@ -1,0 +1,65 @@
+import { Suspense, lazy, useEffect } from "react";
+import { useColorScheme } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ActionSheetProvider } from "@expo/react-native-action-sheet";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { StatusBar } from "expo-status-bar";
+
+import { CrashBoundary } from "@/components/screens/crash-boundary";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { PaperIcon } from "@/components/ui/paper-icon";
+import { Viewfinder } from "@/components/ui/photo/viewfinder";
+import { Splash } from "@/components/ui/splash";
+import { Toasts } from "@/components/ui/toasts";
+
+import "@/lib/launch";
+
+import { watchNetwork } from "@/lib/network";
+import { queryClient, watchAppFocus } from "@/lib/react-query";
+import { restoreSession, useSession } from "@/lib/session";
+import { darkTheme, lightTheme } from "@/lib/theme";
+
+import { EntryStack } from "./entry-stack";
+
+// On the web this is a script of its own, which the sign-in screen does not wait for.
+const SignedIn = lazy(async () => ({ default: (await import("./signed-in")).SignedIn }));
+
+function Gate() {
+  const { isRestored, user } = useSession();
+  if (!isRestored) return <Splash />;
+  if (!user?.displayName) return <EntryStack isSignedIn={user !== null} />;
+  return (
+    <Suspense fallback={<Splash />}>
+      <SignedIn key={user.id} userId={user.id} />
+    </Suspense>
+  );
+}
+
+const paperSettings = { icon: PaperIcon };
+
+export function Root() {
+  const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
+  useEffect(() => void restoreSession(), []);
+  useEffect(() => watchNetwork(), []);
+  useEffect(() => watchAppFocus(), []);
+
+  return (
+    <SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>
+      <QueryClientProvider client={queryClient}>
+        <PaperProvider theme={theme} settings={paperSettings}>
+          <StatusBar style="light" />
+          <ActionSheetProvider>
+            <CrashBoundary>
+              <Gate />
+            </CrashBoundary>
+          </ActionSheetProvider>
+          <Viewfinder />
+          <ConfirmDialog />
+          <Toasts />
+        </PaperProvider>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

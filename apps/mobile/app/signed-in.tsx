@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Portal } from "react-native-paper";
+
+import { getStateFromPath } from "@react-navigation/native";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+
+import { takeLaunchPath } from "@/lib/launch";
+import { type StackParams, paths } from "@/lib/navigation";
+import { persistenceFor } from "@/lib/query-persistence";
+import { queryClient } from "@/lib/react-query";
+
+import { Container } from "./container";
+import { MainStack } from "./main-stack";
+import { Services } from "./services";
+
+const linking = { prefixes: ["tagalong://"], config: paths };
+
+function launchState() {
+  const path = takeLaunchPath();
+  return path ? getStateFromPath(path, paths) : undefined;
+}
+
+export function SignedIn({ userId }: { userId: string }) {
+  const [initialState] = useState(launchState);
+  return (
+    <GestureHandlerRootView>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistenceFor(userId)}>
+        <Container<StackParams> linking={linking} initialState={initialState}>
+          <Portal.Host>
+            <MainStack />
+            <Services />
+          </Portal.Host>
+        </Container>
+      </PersistQueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

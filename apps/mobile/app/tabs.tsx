@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { type BottomTabHeaderProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import { Header } from "@/components/screens";
+import { ShipperHome } from "@/features/requests";
+import type { TabParams } from "@/lib/navigation";
+
+import { RoleTabBar } from "./role-tab-bar";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const header = ({ options }: BottomTabHeaderProps) => (
+  <Header title={options.title} right={options.headerRight?.({ canGoBack: false })} />
+);
+
+/** The tab bar already keeps clear of the home bar. */
+function AboveTabBar({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  return <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>;
+}
+
+export function Tabs() {
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ header }}
+      screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
+      tabBar={(props) => <RoleTabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={ShipperHome} options={{ title: "My deliveries" }} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { column, space, useAppTheme } from "@/lib/theme";
+
+/** A screen's `footer`: its pills share the width, and wrap when their words do not fit. */
+export function ActionBar({ children }: { children: ReactNode }) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const pills = Children.map(children, (pill) => pill && <View style={styles.slot}>{pill}</View>);
+  return (
+    <View
+      style={[
+        styles.bar,
+        { backgroundColor: colors.background, borderColor: colors.outlineVariant, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View style={styles.row}>{pills}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  row: {
+    ...column,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: space.gap,
+    paddingHorizontal: space.page,
+    paddingVertical: space.md,
+  },
+  slot: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
+});

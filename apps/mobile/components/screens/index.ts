@@ -1,0 +1,7 @@
+export { ActionBar } from "./action-bar";
+export { EmptyState } from "./empty-state";
+export { Header, HeaderButton } from "./header";
+export { PagedList } from "./paged-list";
+export { QueryView } from "./query-view";
+export { Screen, ScrollScreen } from "./screen";
+export { SearchBand } from "./search-band";

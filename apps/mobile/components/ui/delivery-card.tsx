@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { type Delivery, formatCents } from "@tagalong/contract";
+
+import { formatWindow } from "@/lib/dayjs";
+import { space, useAppTheme } from "@/lib/theme";
+
+import { Avatar } from "./avatar";
+import { Card } from "./card";
+import { QuietText } from "./quiet-text";
+import { IconLine, Stops } from "./rows";
+import { StarChip, StateChip } from "./tag";
+
+interface DeliveryCardProps {
+  delivery: Delivery;
+  onPress: () => void;
+  /** More to say about it, such as the detour. No buttons. */
+  children?: ReactNode;
+  /** Buttons. */
+  footer?: ReactNode;
+}
+
+/** A Shipper sees the Traveler, the state and the fee; anyone else sees the Shipper and the earning. */
+export function DeliveryCard({ delivery, onPress, children, footer }: DeliveryCardProps) {
+  const { colors } = useAppTheme();
+  const isShipper = delivery.viewerRole === "shipper";
+  const person = isShipper ? delivery.traveler : delivery.shipper;
+  const chip =
+    delivery.viewerRole === "visitor" ? <StarChip {...delivery.shipper} /> : <StateChip state={delivery.state} />;
+  const title = (
+    <Text variant="titleMedium" numberOfLines={2} style={!person && styles.grow}>
+      {delivery.itemTitle}
+    </Text>
+  );
+
+  return (
+    <Card onPress={onPress} footer={footer}>
+      <View style={styles.row}>
+        {person ? (
+          <>
+            <Avatar person={person} size={28} />
+            <Text variant="bodyMedium" numberOfLines={1} style={styles.grow}>
+              {person.displayName}
+            </Text>
+          </>
+        ) : (
+          title
+        )}
+        {chip}
+      </View>
+      {person && title}
+      <View style={styles.facts}>
+        <Stops pickup={delivery.pickup} dropoff={delivery.dropoff} numberOfLines={1} />
+        <IconLine icon="clock-outline">{formatWindow(delivery.readyAt, delivery.deliverBy)}</IconLine>
+      </View>
+      {children}
+      <View style={[styles.row, styles.last]}>
+        <Text variant="titleMedium" style={{ color: colors.primary, fontWeight: "700" }}>
+          {isShipper ? formatCents(delivery.feeCents) : `Earn ${formatCents(delivery.earningCents)}`}
+        </Text>
+        <QuietText>
+          {delivery.distanceKm} km · Size {delivery.sizeClass} · {delivery.weightKg} kg
+        </QuietText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", columnGap: space.gap },
+  last: { justifyContent: "space-between", flexWrap: "wrap" },
+  facts: { gap: space.xs },
+  grow: { flex: 1 },
+});

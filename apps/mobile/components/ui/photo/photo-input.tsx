@@ -1,0 +1,97 @@
+import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, Icon, IconButton, Text, TouchableRipple } from "react-native-paper";
+
+import { Image } from "expo-image";
+
+import { usePhotoPicker } from "@/hooks/use-photo-picker";
+import { usePhotoUpload } from "@/hooks/use-photo-upload";
+import type { Jpeg } from "@/lib/image-manipulator";
+import { MIN_TARGET, RADIUS, space, useAppTheme } from "@/lib/theme";
+
+import { Photo } from "./photo";
+
+interface PhotoInputProps {
+  /** Uploaded photos. */
+  urls: string[];
+  onChange: (urls: string[]) => void;
+  max: number;
+}
+
+/** Adds and removes photos. One that failed to upload stays in its tile, to be sent again. */
+export function PhotoInput({ urls, onChange, max }: PhotoInputProps) {
+  const { colors } = useAppTheme();
+  const pickPhoto = usePhotoPicker();
+  const upload = usePhotoUpload();
+  const unsent = upload.isSuccess ? undefined : upload.variables;
+
+  const send = (photo: Jpeg | null) => photo && upload.mutate(photo, { onSuccess: (url) => onChange([...urls, url]) });
+  const removeButton = (label: string, onPress: () => void) =>
+    !upload.isPending && (
+      <IconButton
+        icon="close-circle"
+        iconColor="white"
+        accessibilityLabel={label}
+        onPress={onPress}
+        style={styles.remove}
+      />
+    );
+
+  return (
+    <View style={styles.row}>
+      {urls.map((url, position) => (
+        <View key={url}>
+          <Photo url={url} small label={`Photo ${position + 1}`} style={styles.tile} />
+          {removeButton(`Remove photo ${position + 1}`, () => onChange(urls.filter((other) => other !== url)))}
+        </View>
+      ))}
+      {urls.length < max && (
+        <View>
+          <TouchableRipple
+            borderless
+            role="button"
+            aria-label={upload.isPending ? "Uploading photo" : unsent ? "Send photo again" : "Add photo"}
+            disabled={upload.isPending}
+            onPress={async () => send(unsent ?? (await pickPhoto()))}
+            style={[styles.tile, styles.add, { backgroundColor: colors.primaryContainer }]}
+          >
+            <>
+              {unsent && <Image source={unsent.uri} accessibilityLabel="" style={styles.preview} />}
+              {upload.isPending ? (
+                <ActivityIndicator aria-hidden />
+              ) : (
+                <>
+                  <Icon
+                    source={unsent ? "refresh" : "camera-plus-outline"}
+                    size={26}
+                    color={colors.onPrimaryContainer}
+                  />
+                  <Text variant="labelMedium" maxFontSizeMultiplier={1.3} style={{ color: colors.onPrimaryContainer }}>
+                    {unsent ? "Send again" : "Add photo"}
+                  </Text>
+                </>
+              )}
+            </>
+          </TouchableRipple>
+          {unsent && removeButton("Remove unsent photo", upload.reset)}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.gap },
+  tile: { width: 90, height: 90, borderRadius: RADIUS },
+  add: { alignItems: "center", justifyContent: "center", gap: space.xs },
+  preview: { position: "absolute", width: "100%", height: "100%", opacity: 0.25 },
+  remove: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    margin: 0,
+    width: MIN_TARGET,
+    height: MIN_TARGET,
+    backgroundColor: "rgba(0, 0, 0, 0.35)",
+    borderRadius: RADIUS,
+  },
+});

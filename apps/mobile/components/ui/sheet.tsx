@@ -1,0 +1,102 @@
+import { type ReactNode, useEffect } from "react";
+import { BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { IconButton, Portal, Text } from "react-native-paper";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useIsFocused } from "@react-navigation/native";
+
+import { MIN_TARGET, column, space, useAppTheme } from "@/lib/theme";
+
+interface SheetProps {
+  title: string;
+  onDismiss: () => void;
+  children: ReactNode;
+  /** Fixed below the content: usually an `<ActionBar>`. */
+  footer?: ReactNode;
+}
+
+const DISMISS_DRAG = 90;
+
+function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(240);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, { duration: 200 })), [offset]);
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      offset.set(withTiming(0));
+      if (translationY > DISMISS_DRAG) onDismiss();
+    });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.backdrop, { backgroundColor: colors.backdrop, paddingTop: insets.top + space.lg }]}
+    >
+      <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.sheet, { backgroundColor: colors.background }, slide]}
+      >
+        <GestureDetector gesture={drag}>
+          <View collapsable={false} style={styles.head}>
+            <Text variant="titleLarge" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} style={styles.close} />
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && { paddingBottom: space.page + insets.bottom }]}
+        >
+          {children}
+        </ScrollView>
+        {footer}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A sheet over the screen, closed by its button, the backdrop, a drag down or Android's Back. */
+export function Sheet({ visible, ...sheet }: SheetProps & { visible: boolean }) {
+  const isFocused = useIsFocused();
+  if (!visible || !isFocused) return null;
+  return (
+    <Portal>
+      <OpenSheet {...sheet} />
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: "flex-end" },
+  sheet: { ...column, flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24, overflow: "hidden" },
+  head: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.page,
+    paddingRight: space.gap,
+    paddingTop: space.md,
+  },
+  title: { flex: 1 },
+  close: { margin: 0, width: MIN_TARGET, height: MIN_TARGET },
+  content: { padding: space.page, paddingTop: space.gap, gap: space.page },
+});

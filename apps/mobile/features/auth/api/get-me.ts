@@ -1,0 +1,21 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { getMe } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+import { updateSessionUser } from "@/lib/session";
+
+export const meKey = ["me"];
+
+/** Keeps `useMe()` in step with the server. Invalidate `meKey` after changing something that it holds. */
+export function useKeepMeFresh(): void {
+  useQuery({
+    queryKey: meKey,
+    queryFn: async ({ signal }) => {
+      const user = await call(getMe, { signal });
+      await updateSessionUser(user);
+      return user;
+    },
+    meta: { persist: false },
+  });
+}

@@ -1,0 +1,11 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { type CallOf, requestCode } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+export const useRequestCode = () =>
+  useMutation({
+    mutationFn: (body: CallOf<typeof requestCode>["body"]) => call(requestCode, { body }),
+    meta: { inlineErrors: true },
+  });

@@ -1,0 +1,21 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+
+import { type CallOf, updateMe } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+import { updateSessionUser } from "@/lib/session";
+
+import { meKey } from "./get-me";
+
+export function useUpdateMe(meta?: { inlineErrors: true }) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: CallOf<typeof updateMe>["body"]) => call(updateMe, { body }),
+    onSuccess: async (user) => {
+      // A read that started before the change would undo it.
+      await queryClient.cancelQueries({ queryKey: meKey });
+      await updateSessionUser(user);
+    },
+    meta,
+  });
+}

@@ -1,0 +1,56 @@
+import { useForm } from "react-hook-form";
+
+import { zodResolver } from "@hookform/resolvers/zod";
+
+import { type ReplyOf, identifierInput, type requestCode } from "@tagalong/contract";
+
+import { ActionBar } from "@/components/screens/action-bar";
+import { ScrollScreen } from "@/components/screens/screen";
+import { FormError } from "@/components/ui/form/field";
+import { TextField } from "@/components/ui/form/text-field";
+import { Pill } from "@/components/ui/pill";
+import { showServerError } from "@/lib/forms";
+
+import { useRequestCode } from "../api/request-code";
+import { Welcome } from "./welcome";
+
+interface IdentifierStepProps {
+  initial: string;
+  onSent: (typed: string, reply: ReplyOf<typeof requestCode>) => void;
+}
+
+export function IdentifierStep({ initial, onSent }: IdentifierStepProps) {
+  const form = useForm({ resolver: zodResolver(identifierInput), defaultValues: { identifier: initial } });
+  const request = useRequestCode();
+  const submit = form.handleSubmit((input) =>
+    request.mutate(input, {
+      onSuccess: (reply) => onSent(input.identifier, reply),
+      onError: (error) => showServerError(form, error),
+    }),
+  );
+
+  return (
+    <ScrollScreen
+      footer={
+        <ActionBar>
+          <Pill label="Send code" busy={request.isPending} onPress={submit} />
+        </ActionBar>
+      }
+    >
+      <Welcome title="Tagalong" message="Send things across town with someone who is already going that way." />
+      <TextField
+        control={form.control}
+        name="identifier"
+        label="E-mail or phone"
+        hint="We'll send you a one-time code. New here? This makes your account."
+        autoCapitalize="none"
+        autoComplete="username"
+        autoCorrect={false}
+        inputMode="email"
+        returnKeyType="send"
+        onSubmitEditing={() => submit()}
+      />
+      <FormError control={form.control} />
+    </ScrollScreen>
+  );
+}

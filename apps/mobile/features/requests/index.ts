@@ -1,0 +1,1 @@
+export { ShipperHome } from "./components/shipper-home";

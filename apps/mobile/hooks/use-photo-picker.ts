@@ -1,0 +1,54 @@
+import { useActionSheet } from "@expo/react-native-action-sheet";
+import { Camera } from "expo-camera";
+import { launchImageLibraryAsync } from "expo-image-picker";
+
+import { takePicture } from "@/lib/camera";
+import { hasCamera } from "@/lib/has-camera";
+import { type Jpeg, toJpeg } from "@/lib/image-manipulator";
+import { column, useAppTheme } from "@/lib/theme";
+import { toast } from "@/lib/toast";
+
+async function fromLibrary(): Promise<string | null> {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
+  return assets?.[0]?.uri ?? null;
+}
+
+async function fromCamera(): Promise<string | null> {
+  if ((await Camera.requestCameraPermissionsAsync()).granted) return takePicture();
+  toast.info("The camera is off for Tagalong, so choose a photo instead");
+  return fromLibrary();
+}
+
+const SOURCES = [fromCamera, fromLibrary];
+
+/** Gives a function that asks for a photo. It yields a JPEG ready to upload, or null, and never throws. */
+export function usePhotoPicker(): (options?: { cameraFirst?: boolean }) => Promise<Jpeg | null> {
+  const { showActionSheetWithOptions } = useActionSheet();
+  const { colors, dark } = useAppTheme();
+
+  const askForSource = () =>
+    new Promise<(typeof SOURCES)[number] | undefined>((resolve) =>
+      showActionSheetWithOptions(
+        {
+          options: ["Take a photo", "Choose from library", "Cancel"],
+          cancelButtonIndex: SOURCES.length,
+          useModal: true,
+          userInterfaceStyle: dark ? "dark" : "light",
+          containerStyle: { ...column, backgroundColor: colors.card },
+          textStyle: { color: colors.onSurface },
+        },
+        (index) => resolve(SOURCES[index ?? SOURCES.length]),
+      ),
+    );
+
+  return async ({ cameraFirst } = {}) => {
+    try {
+      const source = !(await hasCamera()) ? fromLibrary : cameraFirst ? fromCamera : await askForSource();
+      const uri = await source?.();
+      return uri ? await toJpeg(uri) : null;
+    } catch {
+      toast.error("That photo can't be read here. Choose a JPEG or PNG.");
+      return null;
+    }
+  };
+}

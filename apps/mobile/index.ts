@@ -1,0 +1,7 @@
+import { registerRootComponent } from "expo";
+
+import { Root } from "@/app/root";
+
+import "@/lib/animated";
+
+registerRootComponent(Root);

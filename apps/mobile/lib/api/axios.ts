@@ -1,0 +1,19 @@
+import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from "axios";
+
+import { SECOND, errorSchema } from "@tagalong/contract";
+
+import { serverUrl } from "../settings";
+import { ApiError, offlineError } from "./errors";
+
+export const http = axios.create({ baseURL: serverUrl, timeout: 25 * SECOND, paramsSerializer: { indexes: null } });
+
+/** One request, with no token and no retry. */
+export async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+  try {
+    return (await http.request<Reply>(request)).data;
+  } catch (error) {
+    if (isCancel(error) || !isAxiosError(error)) throw error;
+    if (!error.response) throw offlineError();
+    throw new ApiError(error.response.status, errorSchema.safeParse(error.response.data).data ?? {});
+  }
+}

@@ -1,0 +1,2 @@
+export { call } from "./call";
+export { ApiError, errorMessage, hasCode, isRefusal } from "./errors";

@@ -1,0 +1,16 @@
+import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
+
+import { ApiError, errorMessage } from "./api";
+
+/** Puts each of the server's messages beside its input. Any other failure goes to the form's `<FormError>`. */
+export function showServerError<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, "getValues" | "setError">,
+  error: unknown,
+): void {
+  const values = form.getValues();
+  const placed = Object.entries(error instanceof ApiError ? error.fields : {})
+    .map(([path, message]) => ({ name: path.split(".")[0] as Path<Values>, message }))
+    .filter(({ name }) => name in values);
+  for (const { name, message } of placed) form.setError(name, { message });
+  if (placed.length === 0) form.setError("root", { message: errorMessage(error) });
+}

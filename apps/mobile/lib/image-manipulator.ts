@@ -1,0 +1,28 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+
+import { MAX_PHOTO_BYTES } from "@tagalong/contract";
+
+export interface Jpeg {
+  /** Shows the photo before it is uploaded. */
+  uri: string;
+  bytes: ArrayBuffer;
+}
+
+// Enough to prove a doorstep, and quick to send with one bar of signal.
+const LONGEST_SIDE = 1600;
+const QUALITIES = [0.75, 0.5, 0.25];
+
+/** Turns any picture that the device can read, HEIC included, into an upright JPEG within the server's limit. */
+export async function toJpeg(sourceUri: string): Promise<Jpeg> {
+  let image = await ImageManipulator.manipulate(sourceUri).renderAsync();
+  if (Math.max(image.width, image.height) > LONGEST_SIDE) {
+    const size = image.width > image.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
+    image = await ImageManipulator.manipulate(sourceUri).resize(size).renderAsync();
+  }
+  for (const compress of QUALITIES) {
+    const { uri, base64 = "" } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+    const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+    if (bytes.length <= MAX_PHOTO_BYTES) return { uri, bytes: bytes.buffer };
+  }
+  throw new Error("The photo stays too large at the lowest quality");
+}

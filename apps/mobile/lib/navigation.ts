@@ -1,0 +1,76 @@
+import type { LinkingOptions, NavigatorScreenParams, StaticScreenProps } from "@react-navigation/native";
+
+import type { DeliveryGroup } from "@tagalong/contract";
+
+export type TabParams = {
+  Home: { group?: DeliveryGroup } | undefined;
+  MyJobs: undefined;
+  Community: undefined;
+  WalletTab: undefined;
+  Profile: undefined;
+};
+
+/** Parameters end up in the URL, so they are strings. */
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  EditProfile: undefined;
+  NewRequest: { draftId?: string; fromDeliveryId?: string } | undefined;
+  DeliveryDetail: { id: string };
+  JobDetail: { id: string };
+  RouteSearch: { savedRouteId?: string } | undefined;
+  SavedRoutes: undefined;
+  Chat: { deliveryId: string };
+  Review: { deliveryId: string };
+  PublicProfile: { id: string };
+  Report: { kind: string; id: string };
+  FindPeople: undefined;
+  Wallet: undefined;
+  PayoutMethod: undefined;
+  Settings: undefined;
+  LocationExplainer: undefined;
+  OperatorDesk: undefined;
+  OperatorCase: { id: string };
+};
+
+export type EntryParams = { SignIn: undefined; ProfileSetup: undefined };
+
+/** The props of a screen: `function Chat({ route }: ScreenProps<"Chat">)`. */
+export type ScreenProps<Name extends keyof (StackParams & TabParams)> = StaticScreenProps<
+  (StackParams & TabParams)[Name]
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {
+      Tabs: StackParams["Tabs"];
+    }
+  }
+}
+
+export const entryPaths = { SignIn: "sign-in", ProfileSetup: "profile-setup" };
+
+export const paths: NonNullable<LinkingOptions<StackParams>["config"]> = {
+  path: "app",
+  // A link opened cold gets the tabs beneath it, so that Back leads somewhere.
+  initialRouteName: "Tabs",
+  screens: {
+    Tabs: { screens: { Home: "", MyJobs: "my-jobs", Community: "community", WalletTab: "wallet", Profile: "profile" } },
+    EditProfile: "profile/edit",
+    NewRequest: "requests/new",
+    DeliveryDetail: "deliveries/:id",
+    JobDetail: "jobs/:id",
+    RouteSearch: "route-search",
+    SavedRoutes: "routes",
+    Chat: "deliveries/:deliveryId/chat",
+    Review: "deliveries/:deliveryId/review",
+    PublicProfile: "users/:id",
+    Report: "report/:kind/:id",
+    FindPeople: "people",
+    Wallet: "profile/wallet",
+    PayoutMethod: "payout-method",
+    Settings: "settings",
+    LocationExplainer: "location",
+    OperatorDesk: "operator",
+    OperatorCase: "operator/cases/:id",
+  },
+};

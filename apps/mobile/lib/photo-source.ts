@@ -1,0 +1,37 @@
+import { useRef } from "react";
+
+import { useQuery } from "@tanstack/react-query";
+import { Image, type ImageProps } from "expo-image";
+
+import { getMe } from "@tagalong/contract";
+
+import { call } from "./api";
+import { onSignOut } from "./session";
+import { serverUrl } from "./settings";
+import { readTokens } from "./tokens";
+
+onSignOut(() => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]));
+
+/** The image view fetches the photo itself, with the bearer token, and keeps it on disk for offline use. */
+export function usePhotoSource(path: string): Pick<ImageProps, "source" | "onError"> {
+  const { data: token, refetch } = useQuery({
+    queryKey: ["photo-token"],
+    queryFn: async () => (await readTokens())?.accessToken ?? null,
+    networkMode: "always",
+    meta: { persist: false },
+  });
+  const retriedPath = useRef<string>(undefined);
+
+  async function retryWithFreshToken() {
+    if (retriedPath.current === path) return;
+    retriedPath.current = path;
+    // Any call renews a lapsed token. If it fails, the photo's frame stays empty.
+    await call(getMe).catch(() => null);
+    await refetch();
+  }
+
+  const source = token
+    ? { uri: serverUrl + path, cacheKey: path, headers: { Authorization: `Bearer ${token}` } }
+    : null;
+  return { source, onError: retryWithFreshToken };
+}

@@ -1,0 +1,24 @@
+import { useQuery } from "@tanstack/react-query";
+import type { ImageProps } from "expo-image";
+
+import { MINUTE } from "@tagalong/contract";
+
+import { sendAuthorized } from "./api/authorized";
+import { queryClient } from "./react-query";
+
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === "removed" && query.queryKey[0] === "photo") URL.revokeObjectURL(query.state.data);
+});
+
+/** An `<img>` cannot send the bearer token, so the bytes are fetched first. */
+export function usePhotoSource(path: string): Pick<ImageProps, "source" | "onError"> {
+  const { data: uri } = useQuery({
+    queryKey: ["photo", path],
+    queryFn: async () => URL.createObjectURL(await sendAuthorized<Blob>({ url: path, responseType: "blob" })),
+    staleTime: Infinity,
+    gcTime: 10 * MINUTE,
+    retry: false,
+    meta: { persist: false },
+  });
+  return { source: uri ? { uri } : null };
+}

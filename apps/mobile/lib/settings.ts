@@ -1,0 +1,6 @@
+import Constants from "expo-constants";
+
+const extra = Constants.expoConfig?.extra;
+
+export const serverUrl: string = String(extra?.serverUrl).replace(/\/+$/, "");
+export const hasAndroidMapKey: boolean = extra?.hasAndroidMapKey === true;

@@ -1,0 +1,3 @@
+import { Platform } from "react-native";
+
+export const fontFamily: string = Platform.OS === "android" ? "sans-serif" : "System";

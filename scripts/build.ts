@@ -1,0 +1,83 @@
+import { execFileSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync } from "node:fs";
+import { cp, mkdir, readFile, readdir, rename, rm, writeFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { promisify } from "node:util";
+import zlib from "node:zlib";
+
+import { build } from "esbuild";
+
+const root = path.resolve(import.meta.dirname, "..");
+const at = (...parts: string[]) => path.join(root, ...parts);
+
+const NOT_AN_INPUT = /(^|\/)(node_modules|\.expo|ios|android|testing|access)(\/|$)|\.test\.tsx?$/;
+
+async function filesUnder(folder: string): Promise<string[]> {
+  const entries = await readdir(at(folder), { withFileTypes: true });
+  const found = entries.map((entry) => {
+    const name = `${folder}/${entry.name}`;
+    return NOT_AN_INPUT.test(name) ? [] : entry.isDirectory() ? filesUnder(name) : [name];
+  });
+  return (await Promise.all(found)).flat().sort();
+}
+
+/** Runs a step unless its output was made from these very inputs. */
+async function step(name: string, source: string, output: string, run: () => Promise<void>): Promise<void> {
+  const inputs = ["package.json", "apps/mobile/package.json", "scripts/build.ts"];
+  inputs.push(...(await filesUnder("packages/contract")), ...(await filesUnder(source)));
+  const hash = createHash("sha256");
+  for (const file of inputs) hash.update(file).update(await readFile(at(file)));
+  const digest = hash.digest("hex");
+
+  const stamp = at(".cache", `${name}.built`);
+  if (existsSync(at(output)) && existsSync(stamp) && (await readFile(stamp, "utf8")) === digest) return;
+  console.log(`Building the ${name}…`);
+  await mkdir(at(".cache"), { recursive: true });
+  await run();
+  await writeFile(stamp, digest);
+}
+
+async function buildServer(): Promise<void> {
+  const { dependencies } = JSON.parse(await readFile(at("package.json"), "utf8"));
+  await build({
+    entryPoints: [at("apps/server/cli/main.ts")],
+    outfile: at("dist/cli.js"),
+    bundle: true,
+    platform: "node",
+    format: "esm",
+    target: "node20",
+    external: Object.keys(dependencies),
+  });
+  await rm(at("dist/assets"), { recursive: true, force: true });
+  await cp(at("apps/server/assets"), at("dist/assets"), { recursive: true });
+}
+
+async function precompress(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  // Qualities above 9 take twenty times as long, for a tenth less.
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes));
+}
+
+async function buildWebApp(): Promise<void> {
+  const staging = at("apps/mobile/.expo/web-export");
+  const expo = createRequire(at("apps/mobile/package.json")).resolve("expo/bin/cli");
+  execFileSync(process.execPath, [expo, "export", "--platform", "web", "--output-dir", staging, "--max-workers", "2"], {
+    cwd: at("apps/mobile"),
+    env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const files = (await readdir(staging, { recursive: true })).map((file) => path.join(staging, file));
+  await Promise.all(files.filter((file) => /\.(m?js|css|html|ttf)$/.test(file)).map(precompress));
+  await rm(at("dist/web"), { recursive: true, force: true });
+  await mkdir(at("dist"), { recursive: true });
+  await rename(staging, at("dist/web"));
+}
+
+// `npm run build -- web` or `-- server` builds one half.
+const only = process.argv[2];
+if (only !== "web") await step("server", "apps/server", "dist/cli.js", buildServer);
+if (only !== "server") await step("web app", "apps/mobile", "dist/web/index.html", buildWebApp);
