@@ -36,6 +36,10 @@ export interface Places {
 }
 
 export interface Tiles {
+  /** Changes whenever the tiles do. */
+  mapId: string;
+  /** A MapLibre style whose tiles come from the server at `origin`. */
+  style(scheme: "light" | "dark", origin: string): object;
   /** A gzipped vector tile, or null where there is nothing to draw. */
   tile(zoom: number, x: number, y: number): Promise<Uint8Array | null>;
 }
@@ -45,7 +49,6 @@ export interface Maps {
   router: Router;
   places: Places;
   tiles: Tiles;
-  close(): Promise<void>;
 }
 
 /** Takes one line of text, fit to print, for each step of an import. */

@@ -1,0 +1,95 @@
+import { createHash } from "node:crypto";
+import { createReadStream, existsSync } from "node:fs";
+import { mkdir, mkdtemp, rename, rm, stat, writeFile } from "node:fs/promises";
+import { basename, join } from "node:path";
+import { serialize } from "node:v8";
+
+import { assetPath } from "@server/lib/asset-path";
+
+import { buildGazetteer } from "../places/build-gazetteer";
+import { buildRoadGraph } from "../routing/embedded-valhalla";
+import { writeTiles } from "../tiles/write-tiles";
+import type { ImportOptions, OnProgress } from "../types";
+import { describeMap } from "./describe-map";
+import { download } from "./download";
+import { type Manifest, makeCurrent, partsOf, readManifest, storeFolder } from "./map-store";
+import { isPublicRoad } from "./osm";
+import { readShapes } from "./read-shapes";
+
+/** Raise this when the stored result changes shape, so that files are imported afresh. */
+const FORMAT = "1";
+const REPORT_EVERY_BYTES = 5e6;
+
+const sampleTownFile = (): string => assetPath("sample-town.osm.pbf");
+
+async function idOf(file: string): Promise<string> {
+  const hash = createHash("sha256").update(FORMAT);
+  for await (const chunk of createReadStream(file)) hash.update(chunk);
+  return hash.digest("hex").slice(0, 16);
+}
+
+async function build(file: string, id: string, folder: string, report: OnProgress): Promise<Manifest> {
+  const parts = partsOf(folder);
+  const { size } = await stat(file);
+  let reportAt = 0;
+  const shapes = await readShapes(file, (bytes) => {
+    if (bytes < reportAt) return;
+    report(reportAt ? `read ${Math.round((100 * bytes) / size)}%` : "reading (1/4)");
+    reportAt += REPORT_EVERY_BYTES;
+  });
+  const roadPoints = shapes.filter(isPublicRoad).flatMap(({ points }) => points);
+  if (roadPoints.length === 0) throw new Error("it holds no roads");
+
+  await mkdir(folder);
+  report("indexing places (2/4)");
+  const gazetteer = buildGazetteer(shapes);
+  await writeFile(parts.places, serialize(gazetteer), { flush: true });
+  report("drawing tiles (3/4)");
+  await writeTiles(shapes, parts.tiles);
+  report("building the road network (4/4)");
+  await buildRoadGraph(file, parts.roads);
+
+  const manifest = { id, isSampleTown: id === (await idOf(sampleTownFile())), ...describeMap(gazetteer, roadPoints) };
+  await writeFile(parts.manifest, JSON.stringify(manifest), { flush: true });
+  const streets = gazetteer.entries.filter(({ kind }) => kind === "street").length;
+  report(`done, with ${streets} streets and ${gazetteer.houses.length} addresses`);
+  return manifest;
+}
+
+/** Works in a folder of its own, which takes its final name only when complete. */
+async function store({ dataDir, source, onProgress }: ImportOptions): Promise<Manifest> {
+  const isUrl = /^https?:\/\//i.test(source);
+  const name = basename(isUrl ? source.replace(/[?#].*/, "") : source);
+  const report: OnProgress = (step) => onProgress?.(`Map ${name}: ${step}`);
+  await mkdir(storeFolder(dataDir), { recursive: true });
+  const scratch = await mkdtemp(join(storeFolder(dataDir), "importing-"));
+  try {
+    const file = isUrl ? join(scratch, "download.osm.pbf") : source;
+    if (isUrl) await download(source, file, report);
+    if (!existsSync(file) || !(await stat(file)).isFile()) throw new Error(`there is no file at ${source}`);
+
+    const id = await idOf(file);
+    const known = await readManifest(dataDir, id);
+    if (known) return known;
+    const manifest = await build(file, id, join(scratch, id), report);
+    await rename(join(scratch, id), join(storeFolder(dataDir), id)).catch(async (error: unknown) => {
+      // Another process may have finished the same file first.
+      if (!(await readManifest(dataDir, id))) throw error;
+    });
+    return manifest;
+  } catch (cause) {
+    throw new Error(`Cannot import the map ${name}: ${(cause as Error).message}`, { cause });
+  } finally {
+    await rm(scratch, { recursive: true, force: true });
+  }
+}
+
+/** Imports a file, unless its content was imported before, and makes it the map that the next start serves. */
+export async function importMap(options: ImportOptions): Promise<Manifest> {
+  const manifest = await store(options);
+  await makeCurrent(options.dataDir, manifest.id);
+  return manifest;
+}
+
+export const importSampleTown = (options: Omit<ImportOptions, "source">): Promise<Manifest> =>
+  store({ ...options, source: sampleTownFile() });

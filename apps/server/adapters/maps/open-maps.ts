@@ -1,0 +1,40 @@
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { deserialize } from "node:v8";
+
+import { importMap, importSampleTown } from "./import/import-map";
+import { currentMap, partsOf, storeFolder } from "./import/map-store";
+import { localPlaces } from "./places/local-places";
+import { photonPlaces } from "./places/photon-places";
+import { NO_ROUTER, embeddedValhalla, hasRoadGraph } from "./routing/embedded-valhalla";
+import { remoteValhalla } from "./routing/remote-valhalla";
+import { createRouter } from "./routing/router";
+import { mapStyle } from "./tiles/style";
+import { storedTiles } from "./tiles/tile-files";
+import type { Maps, MapsOptions } from "./types";
+
+/** Opens `mapFile`, else the last imported map, else the sample town. Each address given replaces one part of it. */
+export async function openMaps(options: MapsOptions): Promise<Maps> {
+  const { dataDir, mapFile, valhallaUrl, photonUrl, styleUrl, onProgress } = options;
+  const map = mapFile
+    ? await importMap({ dataDir, source: mapFile, onProgress })
+    : ((await currentMap(dataDir)) ?? (await importSampleTown({ dataDir, onProgress })));
+  const parts = partsOf(join(storeFolder(dataDir), map.id));
+  if (!valhallaUrl && !hasRoadGraph(parts.roads)) onProgress?.(NO_ROUTER);
+
+  // Invented places must not be offered beside a real region's.
+  const isReplaced = map.isSampleTown && Boolean(photonUrl);
+  return {
+    info: {
+      name: isReplaced ? "the mapped area" : map.name,
+      isSampleTown: map.isSampleTown && !isReplaced,
+      center: map.center,
+      bounds: photonUrl || valhallaUrl ? null : map.bounds,
+      styleUrls: { light: styleUrl ?? "/map/styles/light", dark: styleUrl ?? "/map/styles/dark" },
+      suggestions: isReplaced ? [] : map.suggestions,
+    },
+    router: createRouter(valhallaUrl ? remoteValhalla(valhallaUrl) : await embeddedValhalla(parts.roads)),
+    places: photonUrl ? photonPlaces(photonUrl) : localPlaces(deserialize(await readFile(parts.places)), map.center),
+    tiles: { mapId: map.id, tile: storedTiles(parts.tiles), style: (scheme, origin) => mapStyle(map, scheme, origin) },
+  };
+}

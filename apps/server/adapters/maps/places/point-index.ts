@@ -1,0 +1,25 @@
+import { EARTH_RADIUS_KM, type Point, greatCircleKm } from "@tagalong/contract";
+import KDBush from "kdbush";
+
+const KM_PER_DEGREE = (Math.PI * EARTH_RADIUS_KM) / 180;
+
+export type NearestFinder<Item> = (point: Point, withinKm: number) => Item | undefined;
+
+export function indexPoints<Item extends Point>(items: Item[]): NearestFinder<Item> {
+  const tree = new KDBush(items.length);
+  for (const { lat, lng } of items) tree.add(lng, lat);
+  tree.finish();
+
+  return (point, withinKm) => {
+    const tall = withinKm / KM_PER_DEGREE;
+    const wide = tall / Math.cos((point.lat * Math.PI) / 180);
+    let nearest: Item | undefined;
+    let nearestKm = withinKm;
+    for (const index of tree.range(point.lng - wide, point.lat - tall, point.lng + wide, point.lat + tall)) {
+      const item = items[index]!;
+      const km = greatCircleKm(point, item);
+      if (km <= nearestKm) [nearest, nearestKm] = [item, km];
+    }
+    return nearest;
+  };
+}
