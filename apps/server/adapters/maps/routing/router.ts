@@ -1,5 +1,4 @@
-import { decode } from "@googlemaps/polyline-codec";
-import { type Point, encodeLine } from "@tagalong/contract";
+import { type Point, decodeLine, encodeLine } from "@tagalong/contract";
 import { LRUCache } from "lru-cache";
 import pMap from "p-map";
 import * as z from "zod";
@@ -13,7 +12,6 @@ export type Valhalla = (request: object) => Promise<unknown>;
 const FARTHEST_FROM_ROAD_M = 1000;
 const CALLS_AT_ONCE = 8;
 const REMEMBERED_LEGS = 50_000;
-const SHAPE_DIGITS = 6;
 
 const FAILURES: Partial<Record<number, MapErrorCode>> = {
   154: "off_map",
@@ -65,9 +63,10 @@ export function createRouter(valhalla: Valhalla): Router {
   return {
     async route(stops) {
       const { legs, summary } = await drive(stops);
-      const points = legs.flatMap(({ shape }, index) => decode(shape, SHAPE_DIGITS).slice(index ? 1 : 0));
+      const points = legs.flatMap(({ shape }, index) => decodeLine(shape).slice(index ? 1 : 0));
       return {
-        polyline: encodeLine(points.map(([lat, lng]) => ({ lat, lng }))),
+        // Valhalla encodes 6 digits where our lines have 5.
+        polyline: encodeLine(points.map(({ lat, lng }) => ({ lat: lat / 10, lng: lng / 10 }))),
         ...legOf(summary),
         legs: legs.map((leg) => legOf(leg.summary)),
       };
