@@ -1,3 +1,5 @@
+import { ApiError } from "@server/lib/errors";
+
 export type MapErrorCode = "off_map" | "no_route" | "map_unavailable";
 
 const MESSAGES: Record<MapErrorCode, string> = {
@@ -6,12 +8,15 @@ const MESSAGES: Record<MapErrorCode, string> = {
   map_unavailable: "The map service is not answering. Try again.",
 };
 
-/** Its message is fit to show to users. */
-export class MapError extends Error {
+/** A route may let this through: it is already a fit reply. */
+export class MapError extends ApiError {
+  declare readonly code: MapErrorCode;
+
   constructor(
-    readonly code: MapErrorCode,
+    code: MapErrorCode,
     { message = MESSAGES[code], cause }: { message?: string; cause?: unknown } = {},
   ) {
-    super(message, { cause });
+    super(code === "map_unavailable" ? 503 : 422, code, message);
+    this.cause = cause;
   }
 }

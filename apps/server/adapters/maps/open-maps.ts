@@ -35,6 +35,6 @@ export async function openMaps(options: MapsOptions): Promise<Maps> {
     },
     router: createRouter(valhallaUrl ? remoteValhalla(valhallaUrl) : await embeddedValhalla(parts.roads)),
     places: photonUrl ? photonPlaces(photonUrl) : localPlaces(deserialize(await readFile(parts.places)), map.center),
-    tiles: { mapId: map.id, tile: storedTiles(parts.tiles), style: (scheme, origin) => mapStyle(map, scheme, origin) },
+    tiles: { mapId: map.id, tile: storedTiles(parts.tiles), style: (scheme) => mapStyle(map, scheme) },
   };
 }

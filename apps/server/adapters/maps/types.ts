@@ -38,8 +38,8 @@ export interface Places {
 export interface Tiles {
   /** Changes whenever the tiles do. */
   mapId: string;
-  /** A MapLibre style whose tiles come from the server at `origin`. */
-  style(scheme: "light" | "dark", origin: string): object;
+  /** A MapLibre style that draws them. */
+  style(scheme: "light" | "dark"): object;
   /** A gzipped vector tile, or null where there is nothing to draw. */
   tile(zoom: number, x: number, y: number): Promise<Uint8Array | null>;
 }

@@ -5,6 +5,7 @@ import { basename, join } from "node:path";
 import { serialize } from "node:v8";
 
 import { assetPath } from "@server/lib/asset-path";
+import { SetupError } from "@server/lib/errors";
 
 import { buildGazetteer } from "../places/build-gazetteer";
 import { buildRoadGraph } from "../routing/embedded-valhalla";
@@ -78,7 +79,7 @@ async function store({ dataDir, source, onProgress }: ImportOptions): Promise<Ma
     });
     return manifest;
   } catch (cause) {
-    throw new Error(`Cannot import the map ${name}: ${(cause as Error).message}`, { cause });
+    throw new SetupError(`Cannot import the map ${name}: ${(cause as Error).message}`, { cause });
   } finally {
     await rm(scratch, { recursive: true, force: true });
   }

@@ -4,6 +4,8 @@ import { existsSync } from "node:fs";
 import { readFile, rename, writeFile } from "node:fs/promises";
 import { join, resolve } from "node:path";
 
+import { SetupError } from "@server/lib/errors";
+
 /** What an import learnt about its map. `id` names the file's content and the folder that holds the result. */
 export type Manifest = Pick<MapInfo, "name" | "isSampleTown" | "center" | "suggestions"> & {
   id: string;
@@ -32,7 +34,7 @@ export async function currentMap(dataDir: string): Promise<Manifest | null> {
   const id = await readFile(pointer, "utf8");
   const manifest = await readManifest(dataDir, id);
   if (manifest) return manifest;
-  throw new Error(`The imported map is missing from ${storeFolder(dataDir)}. Import it again, or set MAP_FILE.`);
+  throw new SetupError(`The imported map is missing from ${storeFolder(dataDir)}. Import it again, or set MAP_FILE.`);
 }
 
 export async function makeCurrent(dataDir: string, id: string): Promise<void> {

@@ -31,8 +31,8 @@ export const palettes: Record<"light" | "dark", Palette> = {
     roads: {
       highway: ["#FBD48B", "#E2B05C"],
       major: ["#FFEDBD", "#E4CA8A"],
-      secondary: ["#FFFFFF", "#C6CBD6"],
-      minor: ["#FFFFFF", "#D7DAE2"],
+      secondary: ["#FFFFFF", "#BAC0CD"],
+      minor: ["#FFFFFF", "#D0D4DE"],
       service: ["#FCFCFD", "#E0E2E8"],
     },
     path: "#A9BFA9",

@@ -111,12 +111,12 @@ function labelLayers({ text }: Palette): Layer[] {
     label("town", "place", text.town, {
       maxzoom: 14,
       filter: isKind("town"),
-      layout: { "text-size": byZoom(7, 13, 13, 19), "text-font": ["system-ui Bold", "system-ui"] },
+      layout: { "text-size": byZoom(7, 13, 13, 19), "text-font": ["Bold", "system-ui"] },
     }),
   ];
 }
 
-export function mapStyle(map: Manifest, scheme: keyof typeof palettes, origin: string): StyleSpecification {
+export function mapStyle(map: Manifest, scheme: keyof typeof palettes): StyleSpecification {
   const palette = palettes[scheme];
   return {
     version: 8,
@@ -124,7 +124,7 @@ export function mapStyle(map: Manifest, scheme: keyof typeof palettes, origin: s
       map: {
         type: "vector",
         // The map's id is in the address, so that a tile can be cached for good.
-        tiles: [`${origin}/map/tiles/${map.id}/{z}/{x}/{y}`],
+        tiles: [`/map/tiles/${map.id}/{z}/{x}/{y}`],
         maxzoom: MAX_ZOOM,
         attribution: map.isSampleTown ? `Sample town, invented · ${CREDIT}` : CREDIT,
       },
