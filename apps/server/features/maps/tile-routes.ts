@@ -10,7 +10,7 @@ const styleParams = z.object({ scheme: z.enum(["light", "dark"]) });
 const tileParams = z.object({ mapId: z.string(), z: coordinate, x: coordinate, y: coordinate });
 
 /** Public, as the Recipient has no account; and outside the rate limit, as one view of a map is dozens of calls. */
-const config = { access: "public", rateLimit: false } as const;
+const config = { access: "public", unmetered: true } as const;
 const documented = (summary: string) => ({ summary, tags: ["map"], security: [] });
 
 export function tileRoutes(fastify: FastifyInstance, { tiles }: Maps): void {
