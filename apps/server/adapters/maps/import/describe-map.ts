@@ -2,12 +2,10 @@ import { type Place, type Point, greatCircleKm } from "@tagalong/contract";
 
 import { type Gazetteer, labelOf, labelOfHouse } from "../places/gazetteer";
 import type { Manifest } from "./map-store";
-import { boundsOf } from "./osm";
+import { boundsOf, medianOf } from "./osm";
 
 const SUGGESTIONS = 6;
 const SUGGESTIONS_APART_KM = 1;
-
-const median = (values: number[]): number => Float64Array.from(values).sort()[values.length >> 1] ?? 0;
 
 /** Entries near the centre, far enough from each other for a delivery between any two. Named ones come first. */
 function suggest({ entries, houses }: Gazetteer, center: Point): Place[] {
@@ -37,7 +35,7 @@ function commonestLocality({ entries }: Gazetteer): string | undefined {
 }
 
 export function describeMap(gazetteer: Gazetteer, roadPoints: Point[]): Omit<Manifest, "id" | "isSampleTown"> {
-  const center = { lat: median(roadPoints.map(({ lat }) => lat)), lng: median(roadPoints.map(({ lng }) => lng)) };
+  const center = medianOf(roadPoints);
   return {
     name: commonestLocality(gazetteer) ?? "the mapped area",
     center,

@@ -61,6 +61,11 @@ export function middleOf({ type, points }: Shape): Point {
   return { lat: mean(south, north), lng: mean(west, east) };
 }
 
+export function medianOf(points: Point[]): Point {
+  const median = (axis: keyof Point): number => Float64Array.from(points, (point) => point[axis]).sort()[points.length >> 1] ?? 0;
+  return { lat: median("lat"), lng: median("lng") };
+}
+
 export function boundsOf(points: Point[]): Record<"south" | "west" | "north" | "east", number> {
   let [south, west, north, east] = [90, 180, -90, -180];
   for (const { lat, lng } of points) {

@@ -66,7 +66,7 @@ export function indexNames(entries: Entry[]): (reading: Reading) => NameMatch[] 
         const fit = found[index] ? 0 : (fits.get(word) ?? 0);
         if (fit > bestFit) [best, bestFit] = [index, fit];
       });
-      if (best >= 0) {
+      if (best >= 0 && !strayInHead) {
         found[best] = bestFit;
         score += bestFit + (best === position ? 0.15 : 0);
       } else if (category.some((word) => fits.has(word))) {

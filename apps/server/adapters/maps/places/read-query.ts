@@ -31,7 +31,7 @@ const NUMBER = String.raw`\d+(?:-\d+| \d/\d|-?[a-z])?`;
 const HOUSE_PATTERNS = [
   new RegExp(String.raw`^(?<number>${NUMBER})(?:[\s,.]+(?<rest>.*))?$`, "i"),
   // "12 B Main Street" may be house 12 B, while "12 N Main Street" is not.
-  /^(?<number>\d+ [a-z])[\s,]+(?<rest>.+)$/i,
+  /^(?<number>\d+ [a-z])(?:[\s,]+(?<rest>.*))?$/i,
   // As in "Hauptstraße 5, Berlin".
   new RegExp(String.raw`^(?<rest>[^,]*?\p{L}[.\s]*)\s(?<number>${NUMBER})(?<tail>[\s,].*)?$`, "iu"),
 ];

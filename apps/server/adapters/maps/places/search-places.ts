@@ -1,6 +1,7 @@
 import { type Place, type Point, greatCircleKm } from "@tagalong/contract";
 
 import { type Gazetteer, type House, labelOf, labelOfHouse } from "./gazetteer";
+import { groupBy } from "./group-by";
 import { type NameMatch, indexNames } from "./name-index";
 import { type Reading, readingsOf, splitUnit } from "./read-query";
 import { houseKey } from "./words";
@@ -18,15 +19,6 @@ const HOUSE_SCORE = 2.5;
 /** Results this far behind the best are noise. */
 const SCORE_SPREAD = 1.4;
 const KIND_SCORE = { area: 0.1, street: 0.05, spot: 0 };
-
-function groupBy<Key>(houses: House[], keyOf: (house: House) => Key): Map<Key, House[]> {
-  const groups = new Map<Key, House[]>();
-  for (const house of houses) {
-    const key = keyOf(house);
-    if (!groups.get(key)?.push(house)) groups.set(key, [house]);
-  }
-  return groups;
-}
 
 export function placeSearcher({ entries, houses }: Gazetteer, center: Point): (typed: string, near?: Point) => Place[] {
   const matchNames = indexNames(entries);
@@ -80,7 +72,7 @@ export function placeSearcher({ entries, houses }: Gazetteer, center: Point): (t
     for (const { point, score, label: labelWith } of hits) {
       if (places.size === MAX_RESULTS || score < hits[0]!.score - SCORE_SPREAD) break;
       const label = labelWith(unit);
-      const key = `${label}|${point.lat}`;
+      const key = `${label}|${point.lat.toFixed(2)}`;
       if (!places.has(key)) places.set(key, { lat: point.lat, lng: point.lng, label });
     }
     return [...places.values()];
