@@ -19,7 +19,7 @@ const withoutPure = { exclude: pure };
 export default defineConfig({
   resolve: { alias: { "@server": folder("apps/server"), "@tooling": folder("tooling") } },
   test: {
-    globalSetup: ["tooling/test-setup.ts"],
+    globalSetup: ["tooling/test-setup.ts", "tooling/map-store-setup.ts"],
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [

@@ -2,6 +2,7 @@ import type { Clock } from "./adapters/clock";
 import type { CodeSender } from "./adapters/code-sender";
 import type { Database } from "./adapters/database";
 import type { Log } from "./adapters/log";
+import type { Maps } from "./adapters/maps";
 import type { PhotoStore } from "./adapters/photo-store";
 import type { PushChannel } from "./adapters/push-channel";
 import type { Settings } from "./settings";
@@ -15,6 +16,7 @@ export interface Context {
   clock: Clock;
   log: Log;
   codeSender: CodeSender;
+  maps: Maps;
   photoStore: PhotoStore;
   push: PushChannel;
 }

@@ -1,5 +1,6 @@
 import type { Context, DueTask } from "./context";
 import { authRoutes, authTasks } from "./features/auth";
+import { mapRoutes } from "./features/maps";
 import { noticeRoutes, noticeTasks } from "./features/notices";
 import { photoRoutes, photoTasks } from "./features/photos";
 import { userRoutes } from "./features/users";
@@ -11,6 +12,7 @@ export const featureRoutes: ((api: Api, context: Context) => void | Promise<void
   userRoutes,
   photoRoutes,
   noticeRoutes,
+  mapRoutes,
 ];
 
 export const dueTasks: DueTask[] = [forgetOldReplies, ...authTasks, ...photoTasks, ...noticeTasks];

@@ -4,10 +4,19 @@ import { systemClock } from "./adapters/clock";
 import { createCodeSender } from "./adapters/code-sender";
 import { migrate, openDatabase } from "./adapters/database";
 import { createLog } from "./adapters/log";
+import { type MapsOptions, openMaps } from "./adapters/maps";
 import { createFilePhotoStore } from "./adapters/photo-store";
 import { createLocalPushChannel } from "./adapters/push-channel";
 import type { Context } from "./context";
 import type { Settings } from "./settings";
+
+export const mapOptionsOf = (settings: Settings): MapsOptions => ({
+  dataDir: settings.DATA_DIR,
+  mapFile: settings.MAP_FILE,
+  valhallaUrl: settings.VALHALLA_URL,
+  photonUrl: settings.PHOTON_URL,
+  styleUrl: settings.MAP_STYLE_URL,
+});
 
 /** The one place that builds the adapters. Tests and benchmarks replace some through `given`. */
 export async function openContext(settings: Settings, given: Partial<Context> = {}): Promise<Context> {
@@ -26,6 +35,7 @@ export async function openContext(settings: Settings, given: Partial<Context> = 
         mailFrom: settings.MAIL_FROM,
         smsWebhookUrl: settings.SMS_WEBHOOK_URL,
       }),
+      maps: given.maps ?? (await openMaps({ ...mapOptionsOf(settings), onProgress: console.log })),
       photoStore: createFilePhotoStore(join(settings.DATA_DIR, "photos")),
       push: createLocalPushChannel(),
       ...given,

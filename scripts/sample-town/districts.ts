@@ -12,7 +12,8 @@ interface Block {
   coin(): string;
 }
 
-const whole = ({ at }: Block, margin: number): Spot[] => box(at(margin, margin), at(BLOCK_M - margin, BLOCK_M - margin));
+const whole = ({ at }: Block, margin: number): Spot[] =>
+  box(at(margin, margin), at(BLOCK_M - margin, BLOCK_M - margin));
 
 function layHomes(block: Block, { rows, spine, ends }: { rows: number[]; spine: number; ends: boolean }): void {
   const { survey, at, luck, coin } = block;
@@ -48,7 +49,11 @@ function layHomes(block: Block, { rows, spine, ends }: { rows: number[]; spine: 
 }
 
 const layOldStreets = (block: Block): void =>
-  layHomes(block, { rows: range(150, block.luck < 0.5 ? 750 : 900, 150), spine: block.luck < 0.5 ? 350 : 600, ends: false });
+  layHomes(block, {
+    rows: range(150, block.luck < 0.5 ? 750 : 900, 150),
+    spine: block.luck < 0.5 ? 350 : 600,
+    ends: false,
+  });
 
 const laySuburb = (block: Block): void =>
   layHomes(block, { rows: range(150, block.luck < 0.3 ? 600 : 750, 150), spine: 500, ends: true });

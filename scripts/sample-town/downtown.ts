@@ -40,9 +40,13 @@ export function layDowntown(survey: Survey): void {
     buildAlong(survey, avenue, lots(onAvenues, someShops));
   });
   buildAlong(survey, { name: "Market Street", from: [-BLOCK_M, 0], to: [BLOCK_M, 0] }, lots(onStreets, someLandmarks));
-  buildAlong(survey, { name: "North High Street", from: [0, 0], to: [0, BLOCK_M] }, {
-    ...lots(onAvenues, someLandmarks),
-    frontage: 25,
-  });
+  buildAlong(
+    survey,
+    { name: "North High Street", from: [0, 0], to: [0, BLOCK_M] },
+    {
+      ...lots(onAvenues, someLandmarks),
+      frontage: 25,
+    },
+  );
   buildAlong(survey, { name: "South High Street", from: [0, 0], to: [0, -BLOCK_M] }, lots(onAvenues, someLandmarks));
 }

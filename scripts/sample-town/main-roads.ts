@@ -65,7 +65,11 @@ function layRiver(survey: Survey): void {
   const course = (shift: number): Spot[] =>
     range(-reach, reach, STEP_M).map((east) => [
       east,
-      SOUTH_BANK + 500 + 210 * Math.sin(east / 520) + 70 * Math.sin(east / 230) + shift * (1 + Math.sin(east / 700) / 4),
+      SOUTH_BANK +
+        500 +
+        210 * Math.sin(east / 520) +
+        70 * Math.sin(east / 230) +
+        shift * (1 + Math.sin(east / 700) / 4),
     ]);
   survey.area(box([-3000, SOUTH_BANK + 25], [4000, NORTH_BANK - 25]), { leisure: "park", name: "Riverside Park" });
   survey.area([...course(190), ...course(-170).reverse()], { natural: "wood" });

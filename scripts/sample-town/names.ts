@@ -20,7 +20,9 @@ export const DOWNTOWN_AVENUES = words(`1st Avenue, 2nd Avenue, 3rd Avenue, 4th A
 
 const STEMS = words(`Alder, Amber, Ash, Birch, Briar, Cedar, Clover, Copper, Elder, Elm, Fern, Fox, Hazel, Heather,
   Heron, Holly, Ivy, Laurel, Linden, Maple, Oak, Otter, Pine, Raven, Rose, Rowan, Sage, Silver, Stone, Thistle, Willow`);
-const ENDINGS = words("wood, field, brook, dale, crest, gate, hill, view, bank, mere, ford, leigh, croft, hurst, vale, ridge, way");
+const ENDINGS = words(
+  "wood, field, brook, dale, crest, gate, hill, view, bank, mere, ford, leigh, croft, hurst, vale, ridge, way",
+);
 
 /** The two lists have coprime lengths, so a name repeats only after every pairing is used. */
 export const coinedName = (serial: number): string =>

@@ -10,12 +10,13 @@ import { dueTasks } from "@server/features";
 import { startSession } from "@server/features/auth";
 import { findOrCreateUser, updateUser } from "@server/features/users";
 import { buildApp, listen } from "@server/http/build-app";
-import { closeContext, openContext } from "@server/open-context";
+import { closeContext, mapOptionsOf, openContext } from "@server/open-context";
 import { readSettings } from "@server/settings";
 
 import { type TestClient, type TestUser, createTestClient } from "./client";
 import { TestClock } from "./clock";
 import { createScratchData, onPostgres } from "./database";
+import { openTestMaps } from "./maps";
 
 interface Options {
   /** As environment variables. With DATA_DIR among them, the data is the caller's to make and remove. */
@@ -50,8 +51,10 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
   const scratch = options.settings?.DATA_DIR ? undefined : await createScratchData(clusterUrl);
   const defaults = { PORT: "0", LOG_LEVEL: "error", RATE_LIMIT_PER_MINUTE: "1000000" };
   const codes = new Map<string, string>();
-  const context = await openContext(readSettings({ ...defaults, ...scratch?.settings, ...options.settings }), {
+  const settings = readSettings({ ...defaults, ...scratch?.settings, ...options.settings });
+  const context = await openContext(settings, {
     clock,
+    maps: await openTestMaps(mapOptionsOf(settings)),
     codeSender: {
       async send({ value }, code) {
         codes.set(value, code);

@@ -12,10 +12,7 @@ const MESSAGES: Record<MapErrorCode, string> = {
 export class MapError extends ApiError {
   declare readonly code: MapErrorCode;
 
-  constructor(
-    code: MapErrorCode,
-    { message = MESSAGES[code], cause }: { message?: string; cause?: unknown } = {},
-  ) {
+  constructor(code: MapErrorCode, { message = MESSAGES[code], cause }: { message?: string; cause?: unknown } = {}) {
     super(code === "map_unavailable" ? 503 : 422, code, message);
     this.cause = cause;
   }

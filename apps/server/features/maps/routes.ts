@@ -1,4 +1,12 @@
-import { type MapInfo, type Point, findRoute, getMapInfo, greatCircleKm, reversePlace, searchPlaces } from "@tagalong/contract";
+import {
+  type MapInfo,
+  type Point,
+  findRoute,
+  getMapInfo,
+  greatCircleKm,
+  reversePlace,
+  searchPlaces,
+} from "@tagalong/contract";
 
 import { MapError } from "@server/adapters/maps";
 import type { Context } from "@server/context";

@@ -5,7 +5,10 @@ import * as z from "zod";
 import type { Maps } from "@server/adapters/maps";
 import { notFound } from "@server/lib/errors";
 
-const coordinate = z.string().regex(/^\d{1,8}$/).transform(Number);
+const coordinate = z
+  .string()
+  .regex(/^\d{1,8}$/)
+  .transform(Number);
 const styleParams = z.object({ scheme: z.enum(["light", "dark"]) });
 const tileParams = z.object({ mapId: z.string(), z: coordinate, x: coordinate, y: coordinate });
 

@@ -1,8 +1,9 @@
-import type { MapInfo } from "@tagalong/contract";
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { readFile, rename, writeFile } from "node:fs/promises";
 import { join, resolve } from "node:path";
+
+import type { MapInfo } from "@tagalong/contract";
 
 import { SetupError } from "@server/lib/errors";
 

@@ -62,7 +62,8 @@ export function middleOf({ type, points }: Shape): Point {
 }
 
 export function medianOf(points: Point[]): Point {
-  const median = (axis: keyof Point): number => Float64Array.from(points, (point) => point[axis]).sort()[points.length >> 1] ?? 0;
+  const median = (axis: keyof Point): number =>
+    Float64Array.from(points, (point) => point[axis]).sort()[points.length >> 1] ?? 0;
   return { lat: median("lat"), lng: median("lng") };
 }
 

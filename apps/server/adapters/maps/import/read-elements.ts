@@ -2,6 +2,7 @@ import { createReadStream } from "node:fs";
 import type { TransformCallback } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
+
 import { OSMTransform } from "osm-pbf-parser-node";
 
 import type { Tags } from "./osm";

@@ -38,7 +38,9 @@ function* pointsAlong(line: Point[]): Iterable<Point> {
 function unmappedLocalities(entries: Entry[]): Entry[] {
   const mapped = new Set(entries.filter(({ kind }) => kind === "area").map(({ name }) => name));
   return [...groupBy(entries, ({ locality }) => locality)].flatMap(([name, members]) =>
-    name && !mapped.has(name) && members.length >= MIN_LOCALITY_ENTRIES ? { kind: "area", name, ...medianOf(members) } : [],
+    name && !mapped.has(name) && members.length >= MIN_LOCALITY_ENTRIES
+      ? { kind: "area", name, ...medianOf(members) }
+      : [],
   );
 }
 
@@ -78,7 +80,8 @@ export function buildGazetteer(shapes: Shape[]): Gazetteer {
     if (hasAddress) {
       const street = streetNamed(streetName, locality, point);
       for (const number of numbers.split(/\s*[;,]\s*/)) {
-        if (!houses.has(`${street}|${number}`)) houses.set(`${street}|${number}`, { ...point, street, number, postcode });
+        if (!houses.has(`${street}|${number}`))
+          houses.set(`${street}|${number}`, { ...point, street, number, postcode });
       }
     }
     if (!name || (!category && !isArea)) continue;

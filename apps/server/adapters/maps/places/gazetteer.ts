@@ -33,7 +33,11 @@ export const joinLabel = (...parts: (string | undefined)[]): string => [...new S
 export const labelOf = ({ name, address, locality }: Entry, unit?: string): string =>
   joinLabel(name, address, unit, locality);
 
-export function labelOfHouse({ number, street }: Pick<House, "number" | "street">, entries: Entry[], unit?: string): string {
+export function labelOfHouse(
+  { number, street }: Pick<House, "number" | "street">,
+  entries: Entry[],
+  unit?: string,
+): string {
   const { name, locality } = entries[street]!;
   return joinLabel(`${number} ${name}`, unit, locality);
 }

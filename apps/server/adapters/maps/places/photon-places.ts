@@ -1,5 +1,6 @@
-import type { Point } from "@tagalong/contract";
 import * as z from "zod";
+
+import type { Point } from "@tagalong/contract";
 
 import { SERVICE_TIMEOUT_MS, askService, serviceUrl } from "../ask-service";
 import { MapError } from "../errors";

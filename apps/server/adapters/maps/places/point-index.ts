@@ -1,5 +1,6 @@
-import { EARTH_RADIUS_KM, type Point, greatCircleKm } from "@tagalong/contract";
 import KDBush from "kdbush";
+
+import { EARTH_RADIUS_KM, type Point, greatCircleKm } from "@tagalong/contract";
 
 const KM_PER_DEGREE = (Math.PI * EARTH_RADIUS_KM) / 180;
 

@@ -1,7 +1,8 @@
-import { type Point, decodeLine, encodeLine } from "@tagalong/contract";
 import { LRUCache } from "lru-cache";
 import pMap from "p-map";
 import * as z from "zod";
+
+import { type Point, decodeLine, encodeLine } from "@tagalong/contract";
 
 import { MapError, type MapErrorCode } from "../errors";
 import type { Hop, Leg, Router } from "../types";
@@ -30,12 +31,20 @@ const replySchema = z.object({
   trip: z.object({ legs: z.array(z.object({ shape: z.string(), summary: summarySchema })), summary: summarySchema }),
 });
 
-const legOf = ({ length, time }: z.infer<typeof summarySchema>): Leg => ({ distanceKm: length, durationMin: time / 60 });
+const legOf = ({ length, time }: z.infer<typeof summarySchema>): Leg => ({
+  distanceKm: length,
+  durationMin: time / 60,
+});
 
 export function createRouter(valhalla: Valhalla): Router {
   async function drive(stops: readonly Point[]): Promise<z.infer<typeof replySchema>["trip"]> {
     // A "break" allows a U-turn, which is what makes each leg independent of the one before.
-    const locations = stops.map(({ lat, lng }) => ({ lat, lon: lng, type: "break", search_cutoff: FARTHEST_FROM_ROAD_M }));
+    const locations = stops.map(({ lat, lng }) => ({
+      lat,
+      lon: lng,
+      type: "break",
+      search_cutoff: FARTHEST_FROM_ROAD_M,
+    }));
     const request = { locations, costing: "auto", units: "kilometers", directions_type: "none" };
     const reply = replySchema.safeParse(await valhalla(request));
     if (!reply.success) throw new MapError("map_unavailable", { cause: reply.error });

@@ -1,5 +1,6 @@
-import type { Point } from "@tagalong/contract";
 import type { Feature, Geometry } from "geojson";
+
+import type { Point } from "@tagalong/contract";
 
 import { type RoadRank, type Shape, categoryOf, middleOf, roadRank, settlementSize, sorter } from "../import/osm";
 
@@ -48,7 +49,8 @@ export function featuresOf(shape: Shape): TileFeature[] {
 
   const rank = roadRank(shape);
   const oneway = tags.oneway === "yes" ? 1 : tags.oneway === "-1" ? -1 : undefined;
-  if (rank && tags.footway !== "sidewalk") draw("road", ROAD_ZOOM[rank], { kind: rank, name: name ?? tags.ref, oneway });
+  if (rank && tags.footway !== "sidewalk")
+    draw("road", ROAD_ZOOM[rank], { kind: rank, name: name ?? tags.ref, oneway });
   if (type === "line" && /^(rail|light_rail)$/.test(tags.railway ?? "")) draw("rail", 10);
   if (type === "line" && /^(river|canal|stream)$/.test(tags.waterway ?? "")) {
     draw("stream", tags.waterway === "river" ? 8 : 12, { name });

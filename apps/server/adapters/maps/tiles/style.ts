@@ -28,37 +28,52 @@ function groundLayers(palette: Palette): Layer[] {
   const { ground, land, water, building } = palette;
   return [
     { id: "ground", type: "background", paint: { "background-color": ground } },
-    ...(["farm", "homes", "shops", "works", "campus", "park", "wood"] as const).map(
-      (kind): Layer => ({ id: kind, type: "fill", ...from("land"), filter: isKind(kind), paint: { "fill-color": land[kind] } }),
-    ),
-    { id: "stream", type: "line", ...from("stream"), paint: { "line-color": water, "line-width": byZoom(10, 0.6, 18, 6) } },
+    ...(["farm", "homes", "shops", "works", "campus", "park", "wood"] as const).map((kind): Layer => ({
+      id: kind,
+      type: "fill",
+      ...from("land"),
+      filter: isKind(kind),
+      paint: { "fill-color": land[kind] },
+    })),
+    {
+      id: "stream",
+      type: "line",
+      ...from("stream"),
+      paint: { "line-color": water, "line-width": byZoom(10, 0.6, 18, 6) },
+    },
     { id: "water", type: "fill", ...from("water"), paint: { "fill-color": water } },
     {
       id: "building",
       type: "fill",
       ...from("building"),
-      paint: { "fill-color": building[0], "fill-outline-color": building[1], "fill-opacity": byZoom(14, 0.45, 15.5, 1) },
+      paint: {
+        "fill-color": building[0],
+        "fill-outline-color": building[1],
+        "fill-opacity": byZoom(14, 0.45, 15.5, 1),
+      },
     },
   ];
 }
 
 function roadLayers({ roads, path, rail }: Palette): Layer[] {
   const kinds = Object.keys(ROAD_WIDTHS) as (keyof typeof ROAD_WIDTHS)[];
-  const stroke = (part: "edge" | "fill") => (kind: (typeof kinds)[number]): Layer => {
-    const [far, middle, near] = ROAD_WIDTHS[kind];
-    const extra = part === "edge" ? 1 : 0;
-    return {
-      id: `${kind}-${part}`,
-      type: "line",
-      ...from("road"),
-      filter: isKind(kind),
-      layout: { "line-cap": "round", "line-join": "round" },
-      paint: {
-        "line-color": roads[kind][extra],
-        "line-width": byZoom(10, far + 0.7 * extra, 14, middle + 1.5 * extra, 18, near + 2.5 * extra),
-      },
+  const stroke =
+    (part: "edge" | "fill") =>
+    (kind: (typeof kinds)[number]): Layer => {
+      const [far, middle, near] = ROAD_WIDTHS[kind];
+      const extra = part === "edge" ? 1 : 0;
+      return {
+        id: `${kind}-${part}`,
+        type: "line",
+        ...from("road"),
+        filter: isKind(kind),
+        layout: { "line-cap": "round", "line-join": "round" },
+        paint: {
+          "line-color": roads[kind][extra],
+          "line-width": byZoom(10, far + 0.7 * extra, 14, middle + 1.5 * extra, 18, near + 2.5 * extra),
+        },
+      };
     };
-  };
   const dashed = (color: string, dashes: number[]) => ({
     "line-color": color,
     "line-width": byZoom(12, 0.8, 18, 2.5),
@@ -84,10 +99,20 @@ function labelLayers({ text }: Palette): Layer[] {
     type: "symbol",
     ...from(layer),
     ...rest,
-    layout: { "text-field": ["get", "name"], "text-font": ["system-ui"], "text-size": 12, "text-max-width": 8, ...layout },
+    layout: {
+      "text-field": ["get", "name"],
+      "text-font": ["system-ui"],
+      "text-size": 12,
+      "text-max-width": 8,
+      ...layout,
+    },
     paint: { "text-color": color, "text-halo-color": text.halo, "text-halo-width": 1.3 },
   });
-  const alongLine = { "symbol-placement": "line", "symbol-spacing": 320, "text-size": byZoom(12, 10.5, 18, 14) } as const;
+  const alongLine = {
+    "symbol-placement": "line",
+    "symbol-spacing": 320,
+    "text-size": byZoom(12, 10.5, 18, 14),
+  } as const;
   const spot = (kind: string, minzoom: number) => ({ filter: isKind(kind), minzoom, layout: { "text-padding": 6 } });
   return [
     label("number", "number", text.number, { minzoom: 17, layout: { "text-size": 11 } }),
@@ -101,7 +126,11 @@ function labelLayers({ text }: Palette): Layer[] {
     label("lake", "spot", text.water, spot("water", 13)),
     label("stream", "stream", text.water, { minzoom: 13, layout: { ...alongLine, "text-letter-spacing": 0.08 } }),
     label("street", "road", text.road, { minzoom: 14, filter: isKind("minor", "service"), layout: alongLine }),
-    label("road", "road", text.road, { minzoom: 12, filter: isKind("highway", "major", "secondary"), layout: alongLine }),
+    label("road", "road", text.road, {
+      minzoom: 12,
+      filter: isKind("highway", "major", "secondary"),
+      layout: alongLine,
+    }),
     label("district", "place", text.district, {
       maxzoom: 15,
       filter: isKind("district"),

@@ -1,6 +1,7 @@
-import GeoJSONVT, { type LegacyTile } from "geojson-vt";
 import { mkdir, writeFile } from "node:fs/promises";
 import { gzipSync } from "node:zlib";
+
+import GeoJSONVT, { type LegacyTile } from "geojson-vt";
 import vtPbf from "vt-pbf";
 
 import type { Shape } from "../import/osm";
@@ -10,7 +11,10 @@ import { tileFile } from "./tile-files";
 /** Draws every tile ahead of time, so that serving one is only reading a file. */
 export async function writeTiles(shapes: Shape[], folder: string): Promise<void> {
   await mkdir(folder);
-  const index = new GeoJSONVT({ type: "FeatureCollection", features: shapes.flatMap(featuresOf) }, { maxZoom: MAX_ZOOM });
+  const index = new GeoJSONVT(
+    { type: "FeatureCollection", features: shapes.flatMap(featuresOf) },
+    { maxZoom: MAX_ZOOM },
+  );
 
   async function write(zoom: number, x: number, y: number): Promise<void> {
     const tile = index.getTile(zoom, x, y);

@@ -1,0 +1,64 @@
+import { gunzipSync } from "node:zlib";
+
+import { validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
+import { afterAll, beforeAll, expect, test } from "vitest";
+
+import { decodeLine, findRoute, getMapInfo, greatCircleKm, reversePlace, searchPlaces } from "@tagalong/contract";
+
+import { startTestServer } from "@server/testing";
+
+const PARIS = { lat: 48.86, lng: 2.35 };
+
+let server, user, info;
+beforeAll(async () => {
+  server = await startTestServer();
+  user = await server.signUp();
+  info = await server.guest.call(getMapInfo);
+});
+afterAll(() => server.close());
+
+test("the sample town is marked as one, and each suggestion can be found and driven to", async () => {
+  expect(info).toMatchObject({ name: "Sampleton", isSampleTown: true });
+  expect(info.suggestions).toHaveLength(6);
+  for (const place of info.suggestions) {
+    expect((await user.call(searchPlaces, { query: { q: place.label } })).items[0]).toEqual(place);
+    const route = await user.call(findRoute, { body: { start: info.center, end: place } });
+    expect(greatCircleKm(decodeLine(route.polyline).at(-1), place)).toBeLessThan(0.06);
+  }
+});
+
+test("a pin keeps its point and takes the address there", async () => {
+  const [house] = (await user.call(searchPlaces, { query: { q: "123 North High Street" } })).items;
+  const pin = { lat: house.lat + 0.00002, lng: house.lng };
+  expect(await user.call(reversePlace, { query: pin })).toEqual({ ...pin, label: "123 North High Street, Sampleton" });
+});
+
+test("off the map, search, reverse geocoding and routing all say so", async () => {
+  const offMap = { status: 422, body: { code: "off_map", message: "That place is outside the mapped area" } };
+  expect(await user.attempt(searchPlaces, { query: { q: "Market Street", ...PARIS } })).toMatchObject(offMap);
+  expect(await user.attempt(reversePlace, { query: PARIS })).toMatchObject(offMap);
+  expect(await user.attempt(findRoute, { body: { start: info.center, end: PARIS } })).toMatchObject(offMap);
+  const justOutside = { lat: info.bounds.north + 0.05, lng: info.center.lng };
+  expect(await user.attempt(findRoute, { body: { start: info.center, end: justOutside } })).toMatchObject(offMap);
+});
+
+test.each(["light", "dark"])("the %s style is valid and credits OpenStreetMap", async (scheme) => {
+  const style = (await server.guest.inject({ url: info.styleUrls[scheme] })).json();
+  expect(validateStyleMin(style)).toEqual([]);
+  expect(style.sources.map.attribution).toMatch(/Sample town.*OpenStreetMap/);
+});
+
+test("tiles are gzipped and cached for good, under an address that only this map has", async () => {
+  const [template] = (await server.guest.inject({ url: info.styleUrls.light })).json().sources.map.tiles;
+  const get = (tile, address = template) => server.guest.inject({ url: address.replace("{z}/{x}/{y}", tile) });
+
+  const downtown = await get("14/3731/6261");
+  expect(downtown.headers).toMatchObject({
+    "content-encoding": "gzip",
+    "cache-control": expect.stringMatching(/immutable/),
+  });
+  expect(gunzipSync(downtown.rawPayload).includes("Market Street")).toBe(true);
+  expect((await get("14/0/0")).statusCode).toBe(204);
+  expect((await get("14/..%2F/0")).statusCode).toBe(404);
+  expect((await get("14/3731/6261", "/map/tiles/older/{z}/{x}/{y}")).statusCode).toBe(404);
+});
