@@ -1,0 +1,42 @@
+import { EARTH_RADIUS_KM, type Point } from "@tagalong/contract";
+
+export interface Extent {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+// Web Mercator ends here.
+const MAX_LATITUDE = 85;
+const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
+
+const drawable = (lat: number): number => Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
+
+/** Longitudes that run on past ±180, so that a trip over the antimeridian is not drawn around the world. */
+export const unwrapped = (points: readonly Point[], aroundLng = points[0]?.lng ?? 0): Point[] =>
+  points.map(({ lat, lng }) => ({ lat, lng: lng - 360 * Math.round((lng - aroundLng) / 360) }));
+
+export const toPosition = ({ lat, lng }: Point): number[] => [lng, lat];
+
+/** The box around some points, with a margin on every side. */
+export function extentOf(points: readonly Point[], marginKm: number): Extent {
+  const box = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
+  const latMargin = marginKm / KM_PER_DEGREE;
+  for (const { lat, lng } of unwrapped(points)) {
+    const lngMargin = latMargin / Math.cos((drawable(lat) * Math.PI) / 180);
+    box.south = Math.min(box.south, drawable(lat - latMargin));
+    box.north = Math.max(box.north, drawable(lat + latMargin));
+    box.west = Math.min(box.west, lng - lngMargin);
+    box.east = Math.max(box.east, lng + lngMargin);
+  }
+  return box;
+}
+
+export const cornersOf = ({ south, west, north, east }: Extent): Point[] => [
+  { lat: south, lng: west },
+  { lat: north, lng: east },
+];
+
+export const isWithin = ({ lat, lng }: Point, { south, west, north, east }: Extent): boolean =>
+  lat >= south && lat <= north && lng >= west && lng <= east;

@@ -1,0 +1,4 @@
+export { cornersOf, extentOf, isWithin } from "./extent";
+export { MapCanvas } from "./map-canvas";
+export { MapSheet, type SheetRest } from "./map-sheet";
+export type { MapLine, MapPin } from "./types";

@@ -1,0 +1,104 @@
+import type { Point } from "@tagalong/contract";
+import Constants from "expo-constants";
+import { useMemo, useRef, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
+import MapView, { type LatLng, Marker, Polygon, Polyline } from "react-native-maps";
+
+import { areaRings } from "./area-outline";
+import { cornersOf } from "./extent";
+import { MapFrame } from "./map-frame";
+import { MapUnavailable } from "./map-unavailable";
+import { PinFace, hasStem, pinLayer } from "./pin-face";
+import type { MapCanvasProps } from "./types";
+import { useCamera } from "./use-camera";
+import { useMapPaint } from "./use-map-paint";
+
+const toCoordinate = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
+const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lng: longitude });
+
+export function MapCanvas(props: MapCanvasProps) {
+  // Google's map view crashes the app when it is built with no key.
+  if (Platform.OS === "android" && !Constants.expoConfig?.extra?.hasAndroidMapKey) {
+    return (
+      <MapFrame style={props.style}>
+        <MapUnavailable insets={props.insets} reason="This build has no Google Maps key, so it cannot draw a map." />
+      </MapFrame>
+    );
+  }
+  return <PhoneMap {...props} />;
+}
+
+function PhoneMap(props: MapCanvasProps) {
+  const { label, pins = [], lines = [], area, insets, onPress, style } = props;
+  const paint = useMapPaint();
+  const map = useRef<MapView>(null);
+  const [ready, setReady] = useState(false);
+  const covered = { top: insets?.top ?? 0, bottom: insets?.bottom ?? 0, left: 0, right: 0 };
+
+  const onLayout = useCamera(props, ready, ({ extent, padding, animated }) => {
+    // Google adds `mapPadding` to the padding of a fit; Apple does not.
+    const edgePadding =
+      Platform.OS === "android"
+        ? { ...padding, top: padding.top - covered.top, bottom: padding.bottom - covered.bottom }
+        : padding;
+    map.current?.fitToCoordinates(cornersOf(extent).map(toCoordinate), { edgePadding, animated });
+  });
+
+  const { points, radiusKm } = area ?? {};
+  const [outline, ...holes] = useMemo(
+    () =>
+      (points && radiusKm ? areaRings({ points, radiusKm }) : []).map((ring) =>
+        ring.map(toCoordinate),
+      ),
+    [points, radiusKm],
+  );
+
+  return (
+    <MapFrame style={style} onLayout={onLayout}>
+      <MapView
+        ref={map}
+        accessibilityLabel={label}
+        style={StyleSheet.absoluteFill}
+        mapPadding={ready ? covered : undefined}
+        userInterfaceStyle={paint.dark ? "dark" : "light"}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setReady(true)}
+        onPress={({ nativeEvent }) => nativeEvent.action !== "marker-press" && onPress?.(toPoint(nativeEvent.coordinate))}
+      >
+        {outline && (
+          <Polygon coordinates={outline} holes={holes} fillColor={paint.area.fill} strokeColor={paint.area.edge} />
+        )}
+        {lines.map(({ id, points, tone = "route" }) => (
+          <Polyline
+            key={id}
+            coordinates={points.map(toCoordinate)}
+            strokeColor={paint.lines[tone].color}
+            strokeWidth={paint.lines[tone].width}
+            lineDashPattern={paint.lines[tone].dashed && [6, 8]}
+          />
+        ))}
+        {pins.map((pin) => (
+          <Marker
+            key={pin.id}
+            accessibilityLabel={pin.label}
+            accessibilityRole={pin.onPress ? "button" : "image"}
+            coordinate={toCoordinate(pin.point)}
+            // Google places a pin by `anchor`, Apple by `centerOffset`.
+            anchor={{ x: 0.5, y: hasStem(pin.kind) ? 1 : 0.5 }}
+            centerOffset={{ x: 0, y: hasStem(pin.kind) ? -22 : 0 }}
+            zIndex={pinLayer(pin)}
+            stopPropagation
+            onPress={pin.onPress}
+            draggable={pin.onMove !== undefined}
+            onDragEnd={({ nativeEvent }) => pin.onMove?.(toPoint(nativeEvent.coordinate))}
+          >
+            <PinFace kind={pin.kind} text={pin.text} selected={pin.selected} />
+          </Marker>
+        ))}
+      </MapView>
+    </MapFrame>
+  );
+}

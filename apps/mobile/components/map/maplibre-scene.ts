@@ -1,0 +1,115 @@
+import type { Point } from "@tagalong/contract";
+import { AttributionControl, type GeoJSONSource, type LngLat, Map, Marker, setWorkerUrl } from "maplibre-gl";
+import "maplibre-gl/dist/maplibre-gl.css";
+
+import { areaRings } from "./area-outline";
+import { toPosition, unwrapped } from "./extent";
+import type { MapArea, MapLine } from "./types";
+import type { Camera } from "./use-camera";
+import type { MapPaint } from "./use-map-paint";
+
+setWorkerUrl("/app/maplibre-gl-worker.mjs");
+
+interface SceneEvents {
+  onPress: (point: Point) => void;
+  onRest: (center: Point) => void;
+}
+
+export type Scene = ReturnType<typeof openScene>;
+
+function toPoint(position: LngLat): Point {
+  const { lat, lng } = position.wrap();
+  return { lat, lng };
+}
+
+const collectionOf = (features: GeoJSON.Feature[]): GeoJSON.FeatureCollection => ({
+  type: "FeatureCollection",
+  features,
+});
+
+function addOverlayLayers(map: Map): void {
+  map.addLayer({ id: "area", source: "area", type: "fill", paint: { "fill-color": ["get", "fill"] } });
+  map.addLayer({ id: "area-edge", source: "area", type: "line", paint: { "line-color": ["get", "edge"] } });
+  for (const dashed of [false, true]) {
+    map.addLayer({
+      id: dashed ? "dashed-lines" : "solid-lines",
+      source: "lines",
+      type: "line",
+      filter: ["==", ["has", "dashed"], dashed],
+      layout: { "line-cap": "round", "line-join": "round" },
+      paint: {
+        "line-color": ["get", "color"],
+        "line-width": ["get", "width"],
+        ...(dashed && { "line-dasharray": [1, 2] }),
+      },
+    });
+  }
+}
+
+/** MapLibre behind a few calls. This module is large, so it is fetched when a map is first shown. Throws without WebGL. */
+export function openScene(container: HTMLElement, label: string, { onPress, onRest }: SceneEvents) {
+  const map = new Map({
+    container,
+    style: { version: 8, sources: {}, layers: [] },
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+    maxZoom: 18,
+    locale: { "Map.Title": label },
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  map.addControl(new AttributionControl({ compact: false }), "bottom-right");
+
+  const overlays = { area: collectionOf([]), lines: collectionOf([]) };
+  const draw = (source: keyof typeof overlays, features: GeoJSON.Feature[]): void => {
+    overlays[source] = collectionOf(features);
+    void map.getSource<GeoJSONSource>(source)?.setData(overlays[source]);
+  };
+
+  map.on("style.load", () => {
+    for (const [source, data] of Object.entries(overlays)) map.addSource(source, { type: "geojson", data });
+    addOverlayLayers(map);
+  });
+  map.on("click", ({ lngLat, originalEvent }) => originalEvent.target === map.getCanvas() && onPress(toPoint(lngLat)));
+  map.on("moveend", () => onRest(toPoint(map.getCenter())));
+  // A tile that fails, as it will offline, leaves bare ground under pins and lines that still work.
+  map.on("error", () => undefined);
+
+  return {
+    setStyle: (url: string): void => void map.setStyle(url, { diff: false }),
+
+    drawArea(area: MapArea | undefined, paint: MapPaint): void {
+      const coordinates = area ? areaRings(area).map((ring) => ring.map(toPosition)) : [];
+      draw("area", [{ type: "Feature", properties: paint.area, geometry: { type: "Polygon", coordinates } }]);
+    },
+
+    drawLines(lines: readonly MapLine[], paint: MapPaint): void {
+      draw(
+        "lines",
+        lines.map(({ points, tone = "route" }) => ({
+          type: "Feature",
+          properties: paint.lines[tone],
+          geometry: { type: "LineString", coordinates: unwrapped(points).map(toPosition) },
+        })),
+      );
+    },
+
+    move({ extent: { west, south, east, north }, padding, animated }: Camera): void {
+      map.resize().fitBounds([west, south, east, north], { padding, duration: animated ? 450 : 0, linear: true });
+    },
+
+    /** Keeps the map's credit clear of a sheet. */
+    raiseCredit(bottom: number): void {
+      container.querySelector<HTMLElement>(".maplibregl-ctrl-bottom-right")?.style.setProperty("bottom", `${bottom}px`);
+    },
+
+    addMarker(element: HTMLElement, anchor: "bottom" | "center", onMove: (point: Point) => void): Marker {
+      const marker = new Marker({ element, anchor }).setLngLat([0, 0]).addTo(map);
+      marker.on("dragend", () => onMove(toPoint(marker.getLngLat())));
+      return marker;
+    },
+
+    close: (): void => map.remove(),
+  };
+}

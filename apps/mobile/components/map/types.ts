@@ -1,0 +1,47 @@
+import type { Point } from "@tagalong/contract";
+import type { StyleProp, ViewStyle } from "react-native";
+
+export type PinKind = "pickup" | "dropoff" | "job" | "traveler" | "start" | "end" | "place";
+
+export interface MapPin {
+  id: string;
+  point: Point;
+  kind: PinKind;
+  /** Read by screen readers. */
+  label: string;
+  /** A number or a price, shown in place of the icon. */
+  text?: string;
+  selected?: boolean;
+  onPress?: () => void;
+  /** Makes the pin movable. */
+  onMove?: (point: Point) => void;
+}
+
+export type LineTone = "route" | "muted" | "trail" | "estimate";
+
+export interface MapLine {
+  id: string;
+  points: readonly Point[];
+  tone?: LineTone;
+}
+
+/** Everything within the radius of one point, or of a line. */
+export interface MapArea {
+  points: readonly Point[];
+  radiusKm: number;
+}
+
+export interface MapCanvasProps {
+  label: string;
+  pins?: readonly MapPin[];
+  lines?: readonly MapLine[];
+  area?: MapArea;
+  /** The points to keep in view. With none, the map shows the mapped area. */
+  fit?: readonly Point[];
+  /** When given, the view moves only when this changes, so that live points do not undo a person's panning. */
+  fitKey?: string;
+  /** How much of the map lies under a header or a sheet. */
+  insets?: { top?: number; bottom?: number };
+  onPress?: (point: Point) => void;
+  style?: StyleProp<ViewStyle>;
+}

@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
+
+import { useMapInfo } from "@/hooks/use-map-info";
+
+import { type Extent, extentOf } from "./extent";
+import type { MapCanvasProps } from "./types";
+
+export interface Camera {
+  extent: Extent;
+  padding: { top: number; right: number; bottom: number; left: number };
+  animated: boolean;
+}
+
+const PIN_ROOM = 32;
+const POINT_MARGIN_KM = 0.2;
+const TOWN_MARGIN_KM = 2;
+const MIN_VISIBLE = 80;
+
+/** Calls `move` whenever the view should change. Returns the `onLayout` for the map's frame. */
+export function useCamera(
+  { fit = [], fitKey, insets }: MapCanvasProps,
+  ready: boolean,
+  move: (camera: Camera) => void,
+): (event: LayoutChangeEvent) => void {
+  const center = useMapInfo().data?.center;
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const moved = useRef(false);
+
+  const extent = fit.length > 0 ? extentOf(fit, POINT_MARGIN_KM) : center && extentOf([center], TOWN_MARGIN_KM);
+  const subject = extent && (fitKey ?? JSON.stringify(extent));
+  const top = (insets?.top ?? 0) + PIN_ROOM + 16;
+  const bottom = (insets?.bottom ?? 0) + PIN_ROOM;
+
+  const refit = useEffectEvent(() => {
+    if (!extent || Math.min(width - 2 * PIN_ROOM, height - top - bottom) < MIN_VISIBLE) return;
+    move({ extent, padding: { top, bottom, left: PIN_ROOM, right: PIN_ROOM }, animated: moved.current });
+    moved.current = true;
+  });
+  useEffect(() => {
+    if (ready) refit();
+  }, [ready, subject, width, height, top, bottom]);
+
+  return ({ nativeEvent: { layout } }) => {
+    // A screen that is covered by another measures 0 in a browser, and should come back as it was left.
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  };
+}

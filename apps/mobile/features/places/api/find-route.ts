@@ -1,0 +1,17 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
+
+import { HOUR, type Point, findRoute } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+const bare = ({ lat, lng }: Point): Point => ({ lat, lng });
+
+/** Waits until both ends are known. */
+export function useRoadRoute(start?: Point | null, end?: Point | null) {
+  const body = start && end ? { start: bare(start), end: bare(end) } : undefined;
+  return useQuery({
+    queryKey: ["road-route", body],
+    queryFn: body ? ({ signal }) => call(findRoute, { body, signal }) : skipToken,
+    staleTime: HOUR,
+  });
+}

@@ -1,0 +1,12 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { type Point, reversePlace } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+/** A mutation, so that only the last drop of a pin gets its answer. */
+export const useReversePlace = () =>
+  useMutation({
+    mutationFn: ({ lat, lng }: Point) => call(reversePlace, { query: { lat, lng } }),
+    meta: { inlineErrors: true },
+  });

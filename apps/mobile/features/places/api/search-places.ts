@@ -1,0 +1,20 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+
+import { MINUTE, type Point, roundedPoint, searchPlaces } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+export function usePlaceSearch(q: string, near: Point | undefined) {
+  const query = { q, ...(near && roundedPoint(near)) };
+  return useQuery({
+    queryKey: ["places", "search", query],
+    queryFn: ({ signal }) => call(searchPlaces, { query, signal }),
+    enabled: q !== "",
+    placeholderData: keepPreviousData,
+    staleTime: MINUTE,
+    gcTime: MINUTE,
+    retry: false,
+    networkMode: "always",
+    meta: { persist: false },
+  });
+}

@@ -1,0 +1,87 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import type { MapInfo, Place } from "@tagalong/contract";
+
+import { Bone, Notice, Pill, QuietText } from "@/components/ui";
+import { errorMessage, isRefusal } from "@/lib/api";
+import { column, space } from "@/lib/theme";
+
+import type { usePlaceSearch } from "../api/search-places";
+import type { Pin } from "../hooks/use-pin";
+import { PlaceRow } from "./place-row";
+
+interface PlaceChoicesProps {
+  /** Left out while nothing is typed. */
+  search?: ReturnType<typeof usePlaceSearch>;
+  info: MapInfo | undefined;
+  locating: Pin["locating"];
+  onChoose: (place: Place) => void;
+  onLocate: () => void;
+  onShowMap: () => void;
+}
+
+export function PlaceChoices({ search, info, locating, onChoose, onLocate, onShowMap }: PlaceChoicesProps) {
+  const found = (!search?.error && search?.data?.items) || [];
+  const suggestions = found.length === 0 && !search?.isPending ? (info?.suggestions ?? []) : [];
+  const row = (place: Place) => (
+    <PlaceRow
+      key={`${place.label} ${place.lat} ${place.lng}`}
+      icon="map-marker-outline"
+      label={place.label}
+      onPress={() => onChoose(place)}
+    />
+  );
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+    >
+      {search?.isPending && (
+        <View accessible role="progressbar" aria-label="Searching" style={styles.block}>
+          <Bone width="70%" />
+          <Bone width="45%" />
+        </View>
+      )}
+      {search?.error && (
+        <View style={styles.block}>
+          <Notice tone="error">
+            {isRefusal(search.error) ? errorMessage(search.error) : "Search isn't working right now."} You can still
+            drop a pin.
+          </Notice>
+          {!isRefusal(search.error) && <Pill mode="tonal" label="Search again" onPress={search.refetch} />}
+        </View>
+      )}
+      {search?.isSuccess && found.length === 0 && (
+        <QuietText role="status" style={styles.block}>
+          No place matches that{info?.bounds ? ` in ${info.name}` : ""}. Check the spelling, or drop a pin.
+        </QuietText>
+      )}
+      {found.map(row)}
+      <PlaceRow
+        isAction
+        icon="crosshairs-gps"
+        label="Use my current location"
+        busy={locating.isPending}
+        onPress={onLocate}
+      />
+      {locating.error && (
+        <View style={styles.block}>
+          <Notice tone="error">{locating.error.message} Search for the place, or choose it on the map.</Notice>
+        </View>
+      )}
+      <PlaceRow isAction icon="map-outline" label="Choose on the map" onPress={onShowMap} />
+      {suggestions.length > 0 && (
+        <QuietText variant="labelLarge" role="heading" style={styles.block}>
+          Places in {info?.name}
+        </QuietText>
+      )}
+      {suggestions.map(row)}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { ...column, paddingBottom: space.page },
+  block: { paddingHorizontal: space.page, paddingVertical: space.gap, gap: space.gap },
+});

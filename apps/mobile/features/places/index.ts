@@ -1,0 +1,5 @@
+export { useRoadRoute } from "./api/find-route";
+export { PlaceDialog } from "./components/place-dialog";
+export { PlacePicker } from "./components/place-picker";
+export { PretendBanner, useCanPretend } from "./components/pretend-banner";
+export { isOffMap } from "./off-map";
