@@ -1,8 +1,10 @@
-import type { Point } from "@tagalong/contract";
-import Constants from "expo-constants";
 import { useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { type LatLng, Marker, Polygon, Polyline } from "react-native-maps";
+
+import type { Point } from "@tagalong/contract";
+
+import { hasAndroidMapKey } from "@/lib/settings";
 
 import { areaRings } from "./area-outline";
 import { cornersOf } from "./extent";
@@ -18,7 +20,7 @@ const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, ln
 
 export function MapCanvas(props: MapCanvasProps) {
   // Google's map view crashes the app when it is built with no key.
-  if (Platform.OS === "android" && !Constants.expoConfig?.extra?.hasAndroidMapKey) {
+  if (Platform.OS === "android" && !hasAndroidMapKey) {
     return (
       <MapFrame style={props.style}>
         <MapUnavailable insets={props.insets} reason="This build has no Google Maps key, so it cannot draw a map." />
@@ -46,10 +48,7 @@ function PhoneMap(props: MapCanvasProps) {
 
   const { points, radiusKm } = area ?? {};
   const [outline, ...holes] = useMemo(
-    () =>
-      (points && radiusKm ? areaRings({ points, radiusKm }) : []).map((ring) =>
-        ring.map(toCoordinate),
-      ),
+    () => (points && radiusKm ? areaRings({ points, radiusKm }) : []).map((ring) => ring.map(toCoordinate)),
     [points, radiusKm],
   );
 
@@ -66,7 +65,9 @@ function PhoneMap(props: MapCanvasProps) {
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => setReady(true)}
-        onPress={({ nativeEvent }) => nativeEvent.action !== "marker-press" && onPress?.(toPoint(nativeEvent.coordinate))}
+        onPress={({ nativeEvent }) =>
+          nativeEvent.action !== "marker-press" && onPress?.(toPoint(nativeEvent.coordinate))
+        }
       >
         {outline && (
           <Polygon coordinates={outline} holes={holes} fillColor={paint.area.fill} strokeColor={paint.area.edge} />

@@ -1,7 +1,8 @@
-import type { Point } from "@tagalong/contract";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
+
+import type { Point } from "@tagalong/contract";
 
 import { useMapInfo } from "@/hooks/use-map-info";
 import { useAppTheme } from "@/lib/theme";

@@ -94,6 +94,14 @@ const styles = StyleSheet.create({
   sheet: { position: "absolute", left: 0, right: 0, bottom: 0, boxShadow: "0 -2px 10px rgba(10, 20, 50, 0.2)" },
   rounded: { borderTopLeftRadius: CORNER, borderTopRightRadius: CORNER },
   // The target is full size; the head slides up beneath its lower half.
-  handle: { alignSelf: "center", width: 88, height: 44, marginBottom: -26, alignItems: "center", paddingTop: space.gap, zIndex: 1 },
+  handle: {
+    alignSelf: "center",
+    width: 88,
+    height: 44,
+    marginBottom: -26,
+    alignItems: "center",
+    paddingTop: space.gap,
+    zIndex: 1,
+  },
   grip: { width: 36, height: 4, borderRadius: 2 },
 });

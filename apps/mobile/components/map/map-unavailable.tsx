@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { Button, Icon, Text } from "react-native-paper";
+import { Icon, Text } from "react-native-paper";
 
+import { Pill } from "@/components/ui";
 import { useAppTheme } from "@/lib/theme";
 
 import type { MapCanvasProps } from "./types";
@@ -18,12 +19,20 @@ export function MapUnavailable({ reason, insets, onRetry }: Props) {
       <Text variant="bodyMedium" style={[styles.reason, { color: colors.onSurfaceVariant }]}>
         {reason} Searches and lists still work.
       </Text>
-      {onRetry && <Button onPress={onRetry}>Load the map again</Button>}
+      {onRetry && <Pill mode="text" label="Load the map again" onPress={onRetry} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { position: "absolute", left: 0, right: 0, padding: 16, gap: 8, alignItems: "center", justifyContent: "center" },
+  cover: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    padding: 16,
+    gap: 8,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   reason: { textAlign: "center", maxWidth: 320 },
 });

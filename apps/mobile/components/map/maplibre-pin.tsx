@@ -1,8 +1,10 @@
-import type { Point } from "@tagalong/contract";
-import type { Marker } from "maplibre-gl";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { createPortal } from "react-dom";
 import { Pressable, View } from "react-native";
+
+import type { Marker } from "maplibre-gl";
+
+import type { Point } from "@tagalong/contract";
 
 import type { Scene } from "./maplibre-scene";
 import { PinFace, hasStem, pinLayer } from "./pin-face";

@@ -1,5 +1,7 @@
-import type { Point } from "@tagalong/contract";
 import { AttributionControl, type GeoJSONSource, type LngLat, Map, Marker, setWorkerUrl } from "maplibre-gl";
+
+import type { Point } from "@tagalong/contract";
+
 import "maplibre-gl/dist/maplibre-gl.css";
 
 import { areaRings } from "./area-outline";

@@ -1,5 +1,6 @@
-import type { Point } from "@tagalong/contract";
 import type { StyleProp, ViewStyle } from "react-native";
+
+import type { Point } from "@tagalong/contract";
 
 export type PinKind = "pickup" | "dropoff" | "job" | "traveler" | "start" | "end" | "place";
 

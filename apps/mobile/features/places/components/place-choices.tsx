@@ -33,10 +33,7 @@ export function PlaceChoices({ search, info, locating, onChoose, onLocate, onSho
   );
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
-    >
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
       {search?.isPending && (
         <View accessible role="progressbar" aria-label="Searching" style={styles.block}>
           <Bone width="70%" />
