@@ -1,0 +1,112 @@
+import * as z from "zod";
+
+import { endpoint } from "./endpoint";
+import { idParams, idSchema, instant, pageOf, pageQuery, text } from "./fields";
+import { reviewSchema } from "./reviews";
+import { personSchema } from "./users";
+
+export const MAX_REPORTS_PER_DAY = 20;
+export const MAX_NOTE_LENGTH = 500;
+
+export const moderationTargetSchema = z.enum(["review", "reply", "user"]);
+export type ModerationTarget = z.infer<typeof moderationTargetSchema>;
+
+const reviewPartSchema = moderationTargetSchema.exclude(["user"]);
+export type ReviewPart = z.infer<typeof reviewPartSchema>;
+
+export const reportReasonSchema = z.enum(["abusive", "private", "untrue", "spam", "unsafe", "other"], "Choose a reason");
+export type ReportReason = z.infer<typeof reportReasonSchema>;
+
+export const reportInput = z
+  .object({ reason: reportReasonSchema, note: text("Details", 0, MAX_NOTE_LENGTH).optional() })
+  .refine(({ reason, note }) => reason !== "other" || note, { path: ["note"], error: "Say what is wrong" });
+
+export const decisionInput = z.object({ reason: text("Reason", 1, MAX_NOTE_LENGTH) });
+
+export const fileReport = endpoint({
+  method: "POST",
+  path: "/reports",
+  summary: "Report a review, its reply or a user. A repeat replaces the viewer's waiting report.",
+  body: reportInput.safeExtend({ target: moderationTargetSchema, targetId: idSchema }),
+  repeatable: true,
+});
+
+const caseSchema = z.object({
+  target: moderationTargetSchema,
+  targetId: z.string(),
+  /** The user, or whoever wrote the words. */
+  accused: personSchema,
+  review: reviewSchema.nullable(),
+  createdAt: instant,
+  /** The viewer is involved, so another operator must decide. */
+  isOwnCase: z.boolean(),
+});
+
+export const reportSchema = caseSchema.extend({
+  id: z.string(),
+  reporter: personSchema,
+  reason: reportReasonSchema,
+  note: z.string().nullable(),
+  /** The comment, reply or name when it was reported. */
+  quote: z.string().nullable(),
+});
+export type Report = z.infer<typeof reportSchema>;
+
+/** A hidden review or reply, or a suspended user. */
+export const sanctionSchema = caseSchema.extend({ reason: z.string() });
+export type Sanction = z.infer<typeof sanctionSchema>;
+
+const list = { method: "GET", access: "operator", query: pageQuery } as const;
+const decision = { method: "POST", access: "operator", params: idParams, body: decisionInput } as const;
+const partDecision = { ...decision, body: decisionInput.extend({ part: reviewPartSchema.default("review") }) };
+
+export const listReports = endpoint({
+  ...list,
+  path: "/operator/reports",
+  summary: "Waiting reports, oldest first",
+  reply: pageOf(reportSchema),
+});
+
+export const listHidden = endpoint({
+  ...list,
+  path: "/operator/hidden",
+  summary: "Hidden reviews and replies, the latest first",
+  reply: pageOf(sanctionSchema),
+});
+
+export const listSuspensions = endpoint({
+  ...list,
+  path: "/operator/suspensions",
+  summary: "Suspended accounts, the latest first",
+  reply: pageOf(sanctionSchema),
+});
+
+export const dismissReport = endpoint({
+  ...decision,
+  path: "/operator/reports/:id/dismiss",
+  summary: "Close a report with no action. Like every decision, 403 `own_case` if the operator is involved.",
+});
+
+export const hideReview = endpoint({
+  ...partDecision,
+  path: "/operator/reviews/:id/hide",
+  summary: "Hide a review, which takes it out of the average, or only its reply",
+});
+
+export const restoreReview = endpoint({
+  ...partDecision,
+  path: "/operator/reviews/:id/restore",
+  summary: "Show a hidden review or reply again",
+});
+
+export const suspendUser = endpoint({
+  ...decision,
+  path: "/operator/users/:id/suspend",
+  summary: "Suspend an account. What has not been picked up is called off; trips under way finish.",
+});
+
+export const liftSuspension = endpoint({
+  ...decision,
+  path: "/operator/users/:id/lift",
+  summary: "Lift a suspension",
+});
