@@ -3,6 +3,7 @@ import { authRoutes, authTasks } from "./features/auth";
 import { mapRoutes } from "./features/maps";
 import { noticeRoutes, noticeTasks } from "./features/notices";
 import { photoRoutes, photoTasks } from "./features/photos";
+import { socialRoutes } from "./features/social";
 import { userRoutes } from "./features/users";
 import type { Api } from "./http/api";
 import { forgetOldReplies } from "./http/idempotency";
@@ -13,6 +14,7 @@ export const featureRoutes: ((api: Api, context: Context) => void | Promise<void
   photoRoutes,
   noticeRoutes,
   mapRoutes,
+  socialRoutes,
 ];
 
 export const dueTasks: DueTask[] = [forgetOldReplies, ...authTasks, ...photoTasks, ...noticeTasks];

@@ -50,6 +50,8 @@ export const pageQuery = z.object({
   limit: queryNumber(z.number().int().min(1).max(MAX_PAGE_SIZE)).default(20),
 });
 
+export type PageQuery = z.output<typeof pageQuery>;
+
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 

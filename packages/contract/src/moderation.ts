@@ -14,7 +14,10 @@ export type ModerationTarget = z.infer<typeof moderationTargetSchema>;
 const reviewPartSchema = moderationTargetSchema.exclude(["user"]);
 export type ReviewPart = z.infer<typeof reviewPartSchema>;
 
-export const reportReasonSchema = z.enum(["abusive", "private", "untrue", "spam", "unsafe", "other"], "Choose a reason");
+export const reportReasonSchema = z.enum(
+  ["abusive", "private", "untrue", "spam", "unsafe", "other"],
+  "Choose a reason",
+);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const reportInput = z

@@ -50,7 +50,8 @@ const circles: Record<Circle, (viewerId: string) => RawBuilder<{ id: string; sin
       select traveler_id as id, completed_at from completions where shipper_id = ${viewerId}
       union all select shipper_id, completed_at from completions where traveler_id = ${viewerId}
     ) met where id <> all(${blockedIdsOf(viewerId)}) group by id)`,
-  following: (viewerId) => sql`(select followee_id as id, created_at as since from follows where follower_id = ${viewerId})`,
+  following: (viewerId) =>
+    sql`(select followee_id as id, created_at as since from follows where follower_id = ${viewerId})`,
   blocked: (viewerId) => sql`(select blocked_id as id, created_at as since from blocks where blocker_id = ${viewerId})`,
 };
 

@@ -15,7 +15,9 @@ export const blockedIdsOf = (userId: string): RawBuilder<string[]> => sql`array(
 /** Whether either has blocked the other. */
 export async function areBlocked(db: Database, userId: string, otherId: string): Promise<boolean> {
   const { rows } = await sql`
-    select from blocks where (blocker_id, blocked_id) in ((${userId}, ${otherId}), (${otherId}, ${userId}))`.execute(db);
+    select from blocks where (blocker_id, blocked_id) in ((${userId}, ${otherId}), (${otherId}, ${userId}))`.execute(
+    db,
+  );
   return rows.length > 0;
 }
 

@@ -1,10 +1,12 @@
 import { accounts } from "./0001-accounts";
 import { deliveries } from "./0002-deliveries";
 import { social } from "./0003-social";
+import { reviews } from "./0006-reviews";
 
 /** In order. Once released, a migration never changes: add another. */
 export const migrations: Record<string, string> = {
   "0001-accounts": accounts,
   "0002-deliveries": deliveries,
   "0003-social": social,
+  "0006-reviews": reviews,
 };
