@@ -29,7 +29,7 @@ export default defineConfig({
       project("pure", ["apps/server/features/**/*.unit.test.ts"]),
       project("embedded", onDatabase, withoutPure),
       ...(hasPostgres ? [project("postgres", onDatabase, { ...withoutPure, env: { TEST_ON_POSTGRES: "1" } })] : []),
-      project("e2e", ["e2e/**/*.test.ts"]),
+      project("e2e", ["e2e/**/*.test.ts"], { globalSetup: ["e2e/support/build-web.ts"] }),
     ],
   },
 });

@@ -1,0 +1,50 @@
+import type { Browser, BrowserContextOptions, Page } from "playwright-core";
+
+import { type Point, getMe } from "@tagalong/contract";
+
+import type { TestUser } from "@server/testing";
+
+import { PHONE } from "./browser";
+
+export interface PageOptions extends BrowserContextOptions {
+  /** Grants the location permission too. */
+  position?: Point;
+}
+
+// What the browser itself logs about a refused or dropped request, and about drawing without a graphics card.
+const BROWSER_NOISE = /^Failed to load resource: (net::|.* status of (4\d\d|50[234]))|GL Driver Message|software WebGL/;
+
+export function watchConsole(page: Page, report: (problem: string) => void): void {
+  page.on("pageerror", (error) => report(`uncaught: ${error.stack ?? error}`));
+  page.on("console", (message) => {
+    const isProblem = ["error", "warning"].includes(message.type()) && !BROWSER_NOISE.test(message.text());
+    if (isProblem) report(`${message.type()}: ${message.text()}`);
+  });
+}
+
+/** What the app has stored after signing in. */
+async function storedSession(user: TestUser) {
+  const me = await user.call(getMe);
+  return [
+    { name: "user", value: JSON.stringify(me) },
+    { name: "tokens", value: JSON.stringify(user.tokens) },
+  ];
+}
+
+/** A blank phone-size page with storage of its own, signed in if a user is given. */
+export async function newPhone(browser: Browser, origin: string, user: TestUser | null, options: PageOptions = {}): Promise<Page> {
+  const { position, ...rest } = options;
+  const context = await browser.newContext({
+    baseURL: `${origin}/app/`,
+    viewport: PHONE,
+    locale: "en-US",
+    reducedMotion: "reduce",
+    storageState: { cookies: [], origins: [{ origin, localStorage: user ? await storedSession(user) : [] }] },
+    ...(position && { permissions: ["geolocation"], geolocation: toGeolocation(position) }),
+    ...rest,
+  });
+  context.setDefaultTimeout(30_000);
+  return context.newPage();
+}
+
+export const toGeolocation = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng, accuracy: 10 });
