@@ -12,6 +12,7 @@ import { build } from "esbuild";
 const root = path.resolve(import.meta.dirname, "..");
 const at = (...parts: string[]) => path.join(root, ...parts);
 
+const MAP_WORKER = "maplibre-gl-worker.mjs";
 const NOT_AN_INPUT = /(^|\/)(node_modules|\.expo|ios|android|testing|access)(\/|$)|\.test\.tsx?$/;
 
 async function filesUnder(folder: string): Promise<string[]> {
@@ -64,12 +65,14 @@ async function precompress(file: string): Promise<void> {
 
 async function buildWebApp(): Promise<void> {
   const staging = at("apps/mobile/.expo/web-export");
-  const expo = createRequire(at("apps/mobile/package.json")).resolve("expo/bin/cli");
+  const { resolve } = createRequire(at("apps/mobile/package.json"));
+  const expo = resolve("expo/bin/cli");
   execFileSync(process.execPath, [expo, "export", "--platform", "web", "--output-dir", staging, "--max-workers", "2"], {
     cwd: at("apps/mobile"),
     env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     stdio: ["ignore", "pipe", "inherit"],
   });
+  await cp(resolve(`maplibre-gl/dist/${MAP_WORKER}`), path.join(staging, MAP_WORKER));
   const files = (await readdir(staging, { recursive: true })).map((file) => path.join(staging, file));
   await Promise.all(files.filter((file) => /\.(m?js|css|html|ttf)$/.test(file)).map(precompress));
   await rm(at("dist/web"), { recursive: true, force: true });

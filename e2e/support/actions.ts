@@ -15,10 +15,12 @@ const visibleText = (page: Page, text: Words) => page.getByText(text).filter({ v
 
 /** Waits until the words show. A string matches a part of the text, in any case. */
 export const see = (page: Page, text: Words): Promise<void> => visibleText(page, text).waitFor();
-export const seeGone = (page: Page, text: Words): Promise<void> => visibleText(page, text).waitFor({ state: "detached" });
+export const seeGone = (page: Page, text: Words): Promise<void> =>
+  visibleText(page, text).waitFor({ state: "detached" });
 
 /** Taps the button with exactly this name; of several, the last, which is the one in a dialog or sheet. */
-export const tap = (page: Page, name: Words): Promise<void> => page.getByRole("button", { name, exact: true }).last().click();
+export const tap = (page: Page, name: Words): Promise<void> =>
+  page.getByRole("button", { name, exact: true }).last().click();
 
 export const type = (page: Page, label: string, text: string): Promise<void> =>
   page.getByRole("textbox", { name: label, exact: true }).fill(text);

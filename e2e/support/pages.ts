@@ -32,7 +32,12 @@ async function storedSession(user: TestUser) {
 }
 
 /** A blank phone-size page with storage of its own, signed in if a user is given. */
-export async function newPhone(browser: Browser, origin: string, user: TestUser | null, options: PageOptions = {}): Promise<Page> {
+export async function newPhone(
+  browser: Browser,
+  origin: string,
+  user: TestUser | null,
+  options: PageOptions = {},
+): Promise<Page> {
   const { position, ...rest } = options;
   const context = await browser.newContext({
     baseURL: `${origin}/app/`,

@@ -69,8 +69,22 @@ export function DockedSheet({ header, children, position, onPositionChange, onHe
 
 const styles = StyleSheet.create({
   room: { position: "absolute", inset: 0, justifyContent: "flex-end", pointerEvents: "box-none" },
-  sheet: { ...column, borderTopLeftRadius: 20, borderTopRightRadius: 20, overflow: "hidden", boxShadow: "0 -2px 10px rgba(0, 0, 0, 0.18)" },
-  handle: { height: MIN_TARGET, width: 120, marginBottom: -space.lg, alignSelf: "center", alignItems: "center", paddingTop: space.gap, zIndex: 1 },
+  sheet: {
+    ...column,
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+    overflow: "hidden",
+    boxShadow: "0 -2px 10px rgba(0, 0, 0, 0.18)",
+  },
+  handle: {
+    height: MIN_TARGET,
+    width: 120,
+    marginBottom: -space.lg,
+    alignSelf: "center",
+    alignItems: "center",
+    paddingTop: space.gap,
+    zIndex: 1,
+  },
   grip: { width: 36, height: 4, borderRadius: 2 },
   body: { flex: 1 },
 });
