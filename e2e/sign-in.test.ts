@@ -35,7 +35,7 @@ test("acceptance 1: a new account's Home says No deliveries yet", async () => {
   await page.getByRole("button", { name: "Request a delivery" }).waitFor();
   await screenshot(page, "home-empty");
   expect(await accessibilityFaults(page)).toEqual([]);
-  expect(new URL(page.url()).pathname).toMatch(/^\/app\/?$/);
+  expect(new URL(page.url()).pathname).toBe("/app/home");
 });
 
 test("bad input gets its message, and a new code replaces a wrong one", async () => {

@@ -1,3 +1,5 @@
+import "@/lib/zod";
+
 import { registerRootComponent } from "expo";
 
 import { Root } from "@/app/root";

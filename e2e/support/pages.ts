@@ -48,7 +48,7 @@ export async function newPhone(
     ...(position && { permissions: ["geolocation"], geolocation: toGeolocation(position) }),
     ...rest,
   });
-  context.setDefaultTimeout(30_000);
+  context.setDefaultTimeout(Number(process.env.E2E_TIMEOUT_MS ?? 30_000));
   return context.newPage();
 }
 

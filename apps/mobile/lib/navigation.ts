@@ -54,7 +54,9 @@ export const paths: NonNullable<LinkingOptions<StackParams>["config"]> = {
   // A link opened cold gets the tabs beneath it, so that Back leads somewhere.
   initialRouteName: "Tabs",
   screens: {
-    Tabs: { screens: { Home: "", MyJobs: "my-jobs", Community: "community", WalletTab: "wallet", Profile: "profile" } },
+    Tabs: {
+      screens: { Home: "home", MyJobs: "my-jobs", Community: "community", WalletTab: "wallet", Profile: "profile" },
+    },
     EditProfile: "profile/edit",
     NewRequest: "requests/new",
     DeliveryDetail: "deliveries/:id",
