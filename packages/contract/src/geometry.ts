@@ -1,4 +1,4 @@
-import { decode, encode } from "@googlemaps/polyline-codec";
+import codec from "@mapbox/polyline";
 import * as z from "zod";
 
 import { line, queryNumber } from "./fields";
@@ -31,5 +31,5 @@ export const roundedPoint = ({ lat, lng }: Point): Point => ({
   lng: Math.round(lng * 1000) / 1000,
 });
 
-export const encodeLine = (points: readonly Point[]): string => encode([...points], 5);
-export const decodeLine = (polyline: string): Point[] => decode(polyline, 5).map(([lat, lng]) => ({ lat, lng }));
+export const encodeLine = (points: readonly Point[]): string => codec.encode(points.map(({ lat, lng }) => [lat, lng]));
+export const decodeLine = (polyline: string): Point[] => codec.decode(polyline).map(([lat, lng]) => ({ lat, lng }));

@@ -32,6 +32,7 @@ create table deliveries (
   created_at timestamptz not null,
   updated_at timestamptz not null,
   picked_up_at timestamptz,
+  trip_ended_at timestamptz,
   delivered_at timestamptz,
   closed_at timestamptz,
   discarded_at timestamptz,

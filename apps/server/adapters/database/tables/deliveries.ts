@@ -36,6 +36,7 @@ export interface DeliveryTables {
     createdAt: Date;
     updatedAt: Date;
     pickedUpAt: Date | null;
+    tripEndedAt: Date | null;
     deliveredAt: Date | null;
     /** Null again while a dispute is open. */
     closedAt: Date | null;
