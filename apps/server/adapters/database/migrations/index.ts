@@ -2,6 +2,7 @@ import { accounts } from "./0001-accounts";
 import { deliveries } from "./0002-deliveries";
 import { social } from "./0003-social";
 import { reviews } from "./0006-reviews";
+import { matching } from "./0007-matching";
 
 /** In order. Once released, a migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -9,4 +10,5 @@ export const migrations: Record<string, string> = {
   "0002-deliveries": deliveries,
   "0003-social": social,
   "0006-reviews": reviews,
+  "0007-matching": matching,
 };
