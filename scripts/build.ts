@@ -9,6 +9,8 @@ import zlib from "node:zlib";
 
 import { build } from "esbuild";
 
+import { iconFontFor } from "./icon-font";
+
 const root = path.resolve(import.meta.dirname, "..");
 const at = (...parts: string[]) => path.join(root, ...parts);
 
@@ -26,7 +28,7 @@ async function filesUnder(folder: string): Promise<string[]> {
 
 /** Runs a step unless its output was made from these very inputs. */
 async function step(name: string, source: string, output: string, run: () => Promise<void>): Promise<void> {
-  const inputs = ["package.json", "apps/mobile/package.json", "scripts/build.ts"];
+  const inputs = ["package.json", "apps/mobile/package.json", "scripts/build.ts", "scripts/icon-font.ts"];
   inputs.push(...(await filesUnder("packages/contract")), ...(await filesUnder(source)));
   const hash = createHash("sha256");
   for (const file of inputs) hash.update(file).update(await readFile(at(file)));
@@ -74,7 +76,9 @@ async function buildWebApp(): Promise<void> {
   });
   await cp(resolve(`maplibre-gl/dist/${MAP_WORKER}`), path.join(staging, MAP_WORKER));
   const files = (await readdir(staging, { recursive: true })).map((file) => path.join(staging, file));
-  await Promise.all(files.filter((file) => /\.(m?js|css|html|ttf)$/.test(file)).map(precompress));
+  const scripts = await Promise.all(files.filter((file) => file.endsWith(".js")).map((file) => readFile(file, "utf8")));
+  await writeFile(path.join(staging, "icons.woff2"), await iconFontFor(scripts));
+  await Promise.all(files.filter((file) => /\.(m?js|css|html)$/.test(file)).map(precompress));
   await rm(at("dist/web"), { recursive: true, force: true });
   await mkdir(at("dist"), { recursive: true });
   await rename(staging, at("dist/web"));

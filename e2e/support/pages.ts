@@ -15,7 +15,7 @@ export interface PageOptions extends BrowserContextOptions {
 const BROWSER_NOISE = /^Failed to load resource: (net::|.* status of (4\d\d|50[234]))|GL Driver Message|software WebGL/;
 
 export function watchConsole(page: Page, report: (problem: string) => void): void {
-  page.on("pageerror", (error) => report(`uncaught: ${error.stack ?? error}`));
+  page.on("pageerror", (error) => report(`uncaught: ${error.stack || error}`));
   page.on("console", (message) => {
     const isProblem = ["error", "warning"].includes(message.type()) && !BROWSER_NOISE.test(message.text());
     if (isProblem) report(`${message.type()}: ${message.text()}`);

@@ -20,11 +20,10 @@ interface DeliveryCardProps {
   children?: ReactNode;
   /** Buttons. */
   footer?: ReactNode;
-  selected?: boolean;
 }
 
 /** A Shipper sees the Traveler, the state and the fee; anyone else sees the Shipper and the earning. */
-export function DeliveryCard({ delivery, onPress, children, footer, selected }: DeliveryCardProps) {
+export function DeliveryCard({ delivery, onPress, children, footer }: DeliveryCardProps) {
   const { colors } = useAppTheme();
   const isShipper = delivery.viewerRole === "shipper";
   const person = isShipper ? delivery.traveler : delivery.shipper;
@@ -37,7 +36,7 @@ export function DeliveryCard({ delivery, onPress, children, footer, selected }: 
   );
 
   return (
-    <Card onPress={onPress} footer={footer} style={selected && { boxShadow: `0 0 0 2px ${colors.primary}` }}>
+    <Card onPress={onPress} footer={footer}>
       <View style={styles.row}>
         {person ? (
           <>

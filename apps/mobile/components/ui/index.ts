@@ -2,7 +2,6 @@ export { Avatar } from "./avatar";
 export { Card } from "./card";
 export { CountBadge } from "./count-badge";
 export { DeliveryCard } from "./delivery-card";
-export { DockedSheet, type SheetPosition } from "./docked-sheet";
 export { ChoiceField, Choices } from "./form/choices";
 export { DateTimeField, DateTimeInput } from "./form/date-time-field";
 export { Field, FormError } from "./form/field";
