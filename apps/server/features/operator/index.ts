@@ -1,0 +1,1 @@
+export { logOperatorAction } from "./action-log";

@@ -1,0 +1,94 @@
+import { sql } from "kysely";
+import pMap from "p-map";
+
+import { SECOND, after } from "@tagalong/contract";
+
+import type { PaymentRow, Transaction } from "@server/adapters/database";
+import type { GatewayReply, PaymentGateway } from "@server/adapters/payment-gateway";
+import type { Context, DueTask } from "@server/context";
+
+import { lookUpAuthorization } from "./authorization";
+import { endEntries } from "./entries";
+import { ASK_AGAIN_MS, askGateway } from "./gateway-calls";
+import { afterDecline, keyOf, noFailure } from "./payment-plan";
+import { lockAgain, postFor, savePayment } from "./payment-rows";
+
+function callFor(gateway: PaymentGateway, payment: PaymentRow): Promise<GatewayReply> {
+  const request = { key: keyOf(payment), paymentId: payment.gatewayPaymentId ?? "" };
+  if (payment.intent === "refund") return gateway.refund({ ...request, amountCents: payment.refundCents ?? 0 });
+  return payment.intent === "capture" ? gateway.capture(request) : gateway.void(request);
+}
+
+async function recordSuccess(tx: Transaction, now: Date, payment: PaymentRow): Promise<PaymentRow> {
+  const done = { ...payment, ...noFailure, intent: null };
+  if (payment.intent === "capture") {
+    await postFor(tx, now, payment, { kind: "capture" });
+    await endEntries(tx, payment.deliveryId, ["charge"], "paid");
+    return { ...done, state: "captured", capturedAt: now };
+  }
+  if (payment.intent === "refund") {
+    await postFor(tx, now, payment, { kind: "refund", cents: payment.refundCents ?? 0 });
+    await endEntries(tx, payment.deliveryId, ["refund"], "paid");
+    return { ...done, refunded: true };
+  }
+  if (payment.inUse && !payment.writtenOff) {
+    await postFor(tx, now, payment, { kind: "void" });
+    await endEntries(tx, payment.deliveryId, ["charge", "refund"], "paid");
+  }
+  return { ...done, state: "released" };
+}
+
+/** Null if another server recorded this intent's outcome first. */
+async function recordReply(tx: Transaction, now: Date, asked: PaymentRow, reply: GatewayReply) {
+  const payment = await lockAgain(tx, asked);
+  if (!payment.intent || payment.intentNumber !== asked.intentNumber) return null;
+  const isGone = reply.status === "declined" && (reply.reason === "lapsed" || reply.reason === "voided");
+  if (reply.status === "succeeded" || (payment.intent === "void" && isGone)) {
+    return savePayment(tx, now, await recordSuccess(tx, now, payment));
+  }
+  return savePayment(tx, now, afterDecline(payment, reply.reason, now));
+}
+
+/** Calls and records until the payment has no open intent, or the gateway stops answering. */
+export async function carryOutIntents(context: Context, start: PaymentRow): Promise<void> {
+  const { db, clock, gateway } = context;
+  let payment = start.intent === "authorize" ? await lookUpAuthorization(context, start) : start;
+  while (payment?.intent) {
+    const asked = payment;
+    const reply = await askGateway(context, () => callFor(gateway, asked));
+    if (reply === "unknown") return;
+    payment = await db.transaction().execute((tx) => recordReply(tx, clock.now(), asked, reply));
+  }
+}
+
+/** Call it after the commit that ended a Delivery. Whatever the gateway leaves unanswered, due work takes up. */
+export async function advancePayment(context: Context, deliveryId: string): Promise<void> {
+  const open = await context.db
+    .selectFrom("payments")
+    .selectAll()
+    .where("deliveryId", "=", deliveryId)
+    .where("intent", "<>", "authorize")
+    .execute();
+  for (const payment of open) await carryOutIntents(context, payment);
+}
+
+async function advanceDuePayments(context: Context): Promise<number> {
+  const { db, clock } = context;
+  const now = clock.now();
+  const due = db.selectFrom("payments").select("id").where("dueAt", "<=", now).orderBy("dueAt").limit(32);
+  const claimed = await db
+    .updateTable("payments")
+    .set({ dueAt: after(now, ASK_AGAIN_MS) })
+    .where(sql<boolean>`id = any(array(${due.forUpdate().skipLocked()}))`)
+    .returningAll()
+    .execute();
+
+  const openIntent = (payment: PaymentRow): Promise<PaymentRow> =>
+    db.transaction().execute(async (tx) => savePayment(tx, clock.now(), await lockAgain(tx, payment)));
+  const advance = async (payment: PaymentRow): Promise<void> =>
+    carryOutIntents(context, payment.intent ? payment : await openIntent(payment));
+  await pMap(claimed, advance, { concurrency: 4, stopOnError: false });
+  return claimed.length;
+}
+
+export const duePayments: DueTask = { name: "advance payments", everyMs: 2 * SECOND, run: advanceDuePayments };
