@@ -3,6 +3,7 @@ import type { CodeSender } from "./adapters/code-sender";
 import type { Database } from "./adapters/database";
 import type { Log } from "./adapters/log";
 import type { Maps } from "./adapters/maps";
+import type { PaymentGateway } from "./adapters/payment-gateway";
 import type { PhotoStore } from "./adapters/photo-store";
 import type { PushChannel } from "./adapters/push-channel";
 import type { Settings } from "./settings";
@@ -19,6 +20,7 @@ export interface Context {
   maps: Maps;
   photoStore: PhotoStore;
   push: PushChannel;
+  gateway: PaymentGateway;
 }
 
 /** The signed-in user behind a request. */

@@ -2,6 +2,7 @@ import type { Context, DueTask } from "./context";
 import { authRoutes, authTasks } from "./features/auth";
 import { mapRoutes } from "./features/maps";
 import { noticeRoutes, noticeTasks } from "./features/notices";
+import { paymentRoutes, paymentTasks } from "./features/payments";
 import { photoRoutes, photoTasks } from "./features/photos";
 import { socialRoutes } from "./features/social";
 import { userRoutes } from "./features/users";
@@ -15,6 +16,7 @@ export const featureRoutes: ((api: Api, context: Context) => void | Promise<void
   noticeRoutes,
   mapRoutes,
   socialRoutes,
+  paymentRoutes,
 ];
 
-export const dueTasks: DueTask[] = [forgetOldReplies, ...authTasks, ...photoTasks, ...noticeTasks];
+export const dueTasks: DueTask[] = [forgetOldReplies, ...authTasks, ...photoTasks, ...paymentTasks, ...noticeTasks];

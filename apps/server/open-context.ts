@@ -5,6 +5,7 @@ import { createCodeSender } from "./adapters/code-sender";
 import { migrate, openDatabase } from "./adapters/database";
 import { createLog } from "./adapters/log";
 import { type MapsOptions, openMaps } from "./adapters/maps";
+import { createLocalGateway } from "./adapters/payment-gateway";
 import { createFilePhotoStore } from "./adapters/photo-store";
 import { createLocalPushChannel } from "./adapters/push-channel";
 import type { Context } from "./context";
@@ -38,6 +39,7 @@ export async function openContext(settings: Settings, given: Partial<Context> = 
       maps: given.maps ?? (await openMaps({ ...mapOptionsOf(settings), onProgress: console.log })),
       photoStore: createFilePhotoStore(join(settings.DATA_DIR, "photos")),
       push: createLocalPushChannel(),
+      gateway: createLocalGateway(db, clock),
       ...given,
     };
   } catch (error) {

@@ -99,7 +99,9 @@ export function createLocalGateway(db: Database, clock: Clock): PaymentGateway {
       onHold(request, ["refund", request.amountCents], (hold) => {
         if (hold.status !== "captured") return "not_captured";
         const refundedCents = hold.refundedCents + request.amountCents;
-        return isAmount(request.amountCents) && refundedCents <= hold.amountCents ? { refundedCents } : "invalid_amount";
+        return isAmount(request.amountCents) && refundedCents <= hold.amountCents
+          ? { refundedCents }
+          : "invalid_amount";
       }),
 
     async setPayoutMethod({ token }) {

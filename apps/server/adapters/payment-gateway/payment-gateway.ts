@@ -9,8 +9,7 @@ export type DeclineReason =
   | "lapsed";
 
 export type GatewayReply =
-  | { status: "succeeded"; paymentId: string; methodLabel: string }
-  | { status: "declined"; reason: DeclineReason };
+  { status: "succeeded"; paymentId: string; methodLabel: string } | { status: "declined"; reason: DeclineReason };
 
 /** The same key with the same terms does nothing more, and gives the first reply again. */
 interface Keyed {

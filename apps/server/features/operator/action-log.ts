@@ -37,7 +37,10 @@ export async function listActions(
     .limit(limit + 1)
     .execute();
   const { items, nextCursor } = toPage(rows, limit, ({ position }) => position);
-  const person = await loadPeople(db, items.map(({ operatorId }) => operatorId));
+  const person = await loadPeople(
+    db,
+    items.map(({ operatorId }) => operatorId),
+  );
   return {
     nextCursor,
     items: items.map((row) => ({ ...row, operator: person(row.operatorId), createdAt: row.createdAt.toISOString() })),

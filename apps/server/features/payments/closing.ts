@@ -50,6 +50,10 @@ export async function erasePayoutMethod(tx: Transaction, userId: string): Promis
     .returning("availableCents")
     .executeTakeFirst();
   if (wallet?.availableCents || (await hasUnsettledMoney(tx, userId))) {
-    throw new ApiError(409, "active_delivery", "Some of your money is still on its way. Try again once it has settled.");
+    throw new ApiError(
+      409,
+      "active_delivery",
+      "Some of your money is still on its way. Try again once it has settled.",
+    );
   }
 }

@@ -27,7 +27,11 @@ export function withNextIntent(payment: PaymentRow, now: Date): PaymentRow {
   if (payment.intent) return payment;
   const intent = nextCall(payment, now);
   if (intent) return { ...payment, intent, intentNumber: payment.intentNumber + 1, dueAt: now };
-  return { ...payment, ...(payment.frozen && noFailure), dueAt: payment.state === "held" ? captureDeadline(payment) : null };
+  return {
+    ...payment,
+    ...(payment.frozen && noFailure),
+    dueAt: payment.state === "held" ? captureDeadline(payment) : null,
+  };
 }
 
 /** Every change to a payment passes through here, so it always has an open intent, a due time, or nothing left to do. */

@@ -43,7 +43,9 @@ const noticeOf = (status: "paid" | "failed", cents: number) =>
 async function carryOut(context: Context, payout: PayoutRow, { tellUser }: { tellUser: boolean }): Promise<void> {
   const { id, userId, amountCents, payoutMethodId } = payout;
   if (!payoutMethodId) return;
-  const reply = await askGateway(context, () => context.gateway.requestPayout({ key: id, payoutMethodId, amountCents }));
+  const reply = await askGateway(context, () =>
+    context.gateway.requestPayout({ key: id, payoutMethodId, amountCents }),
+  );
   if (reply === "unknown") return;
 
   const status = reply.status === "succeeded" ? "paid" : "failed";
@@ -76,7 +78,10 @@ async function finishPayouts(context: Context): Promise<number> {
     .where(sql<boolean>`id = any(array(${due.forUpdate().skipLocked()}))`)
     .returningAll()
     .execute();
-  await pMap(claimed, (payout) => carryOut(context, payout, { tellUser: true }), { concurrency: 4, stopOnError: false });
+  await pMap(claimed, (payout) => carryOut(context, payout, { tellUser: true }), {
+    concurrency: 4,
+    stopOnError: false,
+  });
   return claimed.length;
 }
 

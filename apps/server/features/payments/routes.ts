@@ -13,5 +13,7 @@ export function paymentRoutes(api: Api, context: Context): void {
   api.route(getWallet, ({ viewer }) => readWallet(db, viewer.id));
   api.route(listWalletEntries, ({ viewer, query }) => listEntries(db, viewer.id, query));
   api.route(setPayoutMethod, ({ viewer, body }) => choosePayoutMethod(context, viewer.id, body.token));
-  api.route(requestPayout, ({ viewer, body, actionId }) => payOut(context, { ...body, id: actionId, userId: viewer.id }));
+  api.route(requestPayout, ({ viewer, body, actionId }) =>
+    payOut(context, { ...body, id: actionId, userId: viewer.id }),
+  );
 }

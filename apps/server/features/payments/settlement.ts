@@ -32,7 +32,12 @@ export async function settleDelivery(tx: Transaction, now: Date, settlement: Set
   const { deliveryId, shipperId, travelerId, feeCents, refundCents, travelerPayCents } = settlement;
   const payment = await paymentInUse(tx, deliveryId);
   const fits = (cents: number): boolean => Number.isInteger(cents) && cents >= 0 && cents <= feeCents;
-  if (payment.shipperId !== shipperId || payment.feeCents !== feeCents || !fits(refundCents) || !fits(travelerPayCents)) {
+  if (
+    payment.shipperId !== shipperId ||
+    payment.feeCents !== feeCents ||
+    !fits(refundCents) ||
+    !fits(travelerPayCents)
+  ) {
     throw new Error(`The settlement of Delivery ${deliveryId} does not fit its payment`);
   }
   await settleFee(tx, now, payment, refundCents);

@@ -24,7 +24,11 @@ export async function retryPayment(tx: Transaction, now: Date, deliveryId: strin
 export async function writeOffPayment(tx: Transaction, now: Date, deliveryId: string): Promise<PaymentRow> {
   const payment = await lockStuckPayment(tx, deliveryId);
   if (!canWriteOff(payment)) {
-    throw new ApiError(409, "cannot_write_off", "Only a charge that was refused and is not disputed can be written off");
+    throw new ApiError(
+      409,
+      "cannot_write_off",
+      "Only a charge that was refused and is not disputed can be written off",
+    );
   }
   await postFor(tx, now, payment, { kind: "write_off", refundCents: payment.refundCents ?? 0 });
   await endEntries(tx, deliveryId, ["charge", "refund"], "failed");

@@ -1,6 +1,8 @@
 import { accounts } from "./0001-accounts";
 import { deliveries } from "./0002-deliveries";
 import { social } from "./0003-social";
+import { gateway } from "./0004-gateway";
+import { books } from "./0005-books";
 import { reviews } from "./0006-reviews";
 import { matching } from "./0007-matching";
 
@@ -9,6 +11,8 @@ export const migrations: Record<string, string> = {
   "0001-accounts": accounts,
   "0002-deliveries": deliveries,
   "0003-social": social,
+  "0004-gateway": gateway,
+  "0005-books": books,
   "0006-reviews": reviews,
   "0007-matching": matching,
 };

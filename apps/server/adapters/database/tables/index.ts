@@ -1,16 +1,19 @@
 import type { AccountTables } from "./accounts";
+import type { BookTables } from "./books";
 import type { DeliveryTables } from "./deliveries";
 import type { MatchingTables } from "./matching";
 import type { ReviewTables } from "./reviews";
 import type { SocialTables } from "./social";
 
 export type * from "./accounts";
+export type * from "./books";
 export type * from "./deliveries";
 export type * from "./matching";
 export type * from "./reviews";
 export type * from "./social";
 
 export type Tables = AccountTables &
+  BookTables &
   DeliveryTables &
   MatchingTables &
   ReviewTables &
