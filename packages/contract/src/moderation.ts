@@ -40,18 +40,19 @@ const caseSchema = z.object({
   /** The user, or whoever wrote the words. */
   accused: personSchema,
   review: reviewSchema.nullable(),
+  /** The comment, reply or name at issue. A report keeps it as it stood then. */
+  quote: z.string().nullable(),
   createdAt: instant,
   /** The viewer is involved, so another operator must decide. */
   isOwnCase: z.boolean(),
 });
+export type ModerationCase = z.infer<typeof caseSchema>;
 
 export const reportSchema = caseSchema.extend({
   id: z.string(),
   reporter: personSchema,
   reason: reportReasonSchema,
   note: z.string().nullable(),
-  /** The comment, reply or name when it was reported. */
-  quote: z.string().nullable(),
 });
 export type Report = z.infer<typeof reportSchema>;
 

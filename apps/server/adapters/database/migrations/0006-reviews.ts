@@ -18,6 +18,7 @@ create index reviews_by_role on reviews (subject_id, subject_role, created_at, i
 create index reviews_by_stars on reviews (subject_id, stars, created_at, id);
 
 create table hidden_texts (
+  id uuid not null default gen_random_uuid(),
   review_id uuid not null references reviews,
   part text not null check (part in ('review', 'reply')),
   reason text not null,

@@ -16,7 +16,7 @@ export interface ReviewTables {
     reply: string | null;
     repliedAt: Date | null;
   };
-  hiddenTexts: { reviewId: string; part: ReviewPart; reason: string; hiddenAt: Date };
+  hiddenTexts: { id: Generated<string>; reviewId: string; part: ReviewPart; reason: string; hiddenAt: Date };
   /** How many visible reviews gave a user these stars in this role. */
   starTallies: { userId: string; role: Role; stars: number; count: number };
   reports: {

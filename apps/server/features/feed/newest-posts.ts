@@ -1,0 +1,37 @@
+import { sql } from "kysely";
+
+import type { Database } from "@server/adapters/database";
+
+export interface FoundPost {
+  id: string;
+  at: Date;
+  /** Those of its two people whom the viewer follows. */
+  followedIds: string[];
+}
+
+/**
+ * The cost grows with the number followed, not with how much they have posted. One index probe finds each one's newest
+ * post. A post has two rows at most, so the newest `count` posts all belong to the 2 × `count` people who posted last.
+ */
+export async function newestPosts(
+  db: Database,
+  viewerId: string,
+  count: number,
+  before: [Date, string] | undefined,
+): Promise<FoundPost[]> {
+  const newestOfFollowee = sql`
+    select at, id from posts
+    where user_id = followee_id ${before ? sql`and (at, id) < (${before[0]}, ${before[1]})` : sql``}
+      and (named_user_id is null or named_user_id <> all((select ids from blocked)::uuid[]))
+    order by at desc, id desc`;
+  const { rows } = await sql<FoundPost>`
+    with blocked as materialized (select array(select blocked_id from blocks where blocker_id = ${viewerId}) as ids),
+    latest_posters as (
+      select followee_id from follows, lateral (${newestOfFollowee} limit 1) newest
+      where follower_id = ${viewerId}
+      order by at desc, id desc limit ${2 * count})
+    select id, at, array_agg(followee_id::text) as followed_ids
+    from latest_posters, lateral (${newestOfFollowee} limit ${count}) newest
+    group by at, id order by at desc, id desc limit ${count}`.execute(db);
+  return rows;
+}

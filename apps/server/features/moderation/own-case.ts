@@ -1,0 +1,16 @@
+import { type RawBuilder, sql } from "kysely";
+
+import type { Database } from "@server/adapters/database";
+import { ApiError } from "@server/lib/errors";
+
+/** Whether the operator is the user, a party to the review, or waiting on a report of their own about either. */
+export const involves = (operatorId: string, targetId: RawBuilder<unknown>): RawBuilder<boolean> => sql`(
+  ${targetId} = ${operatorId}
+  or exists(select from reviews own where own.id = ${targetId} and ${operatorId} in (own.author_id, own.subject_id))
+  or exists(select from reports own
+    where own.target_id = ${targetId} and own.reporter_id = ${operatorId} and own.closed_at is null))`;
+
+export async function refuseOwnCase(db: Database, operatorId: string, targetId: string): Promise<void> {
+  const { rows } = await sql`select where ${involves(operatorId, sql`${targetId}::uuid`)}`.execute(db);
+  if (rows.length > 0) throw new ApiError(403, "own_case", "You are involved, so another operator must decide");
+}

@@ -1,0 +1,93 @@
+import { randomUUID } from "node:crypto";
+
+import { sql } from "kysely";
+
+import {
+  DAY,
+  MAX_REPORTS_PER_DAY,
+  type ModerationTarget,
+  type RequestOf,
+  before,
+  type fileReport,
+} from "@tagalong/contract";
+
+import type { Database, Transaction } from "@server/adapters/database";
+import type { Context } from "@server/context";
+import { eraseRepliesOf, findReview } from "@server/features/reviews";
+import { ApiError, notFound } from "@server/lib/errors";
+
+export interface Target {
+  target: ModerationTarget;
+  targetId: string;
+}
+
+/** Who answers for the target, and their words as the public sees them. */
+async function examine(db: Database, { target, targetId }: Target): Promise<{ accusedId: string; quote: string | null }> {
+  if (target === "user") {
+    return db
+      .selectFrom("users")
+      .select(["id as accusedId", "displayName as quote"])
+      .where("id", "=", targetId)
+      .where("deletedAt", "is", null)
+      .forKeyShare()
+      .executeTakeFirstOrThrow(notFound);
+  }
+  const review = await findReview(db, targetId);
+  if (review.hiddenReason) throw notFound();
+  if (target === "review") return { accusedId: review.authorId, quote: review.comment };
+  if (!review.reply || review.replyHiddenReason) throw notFound();
+  return { accusedId: review.subjectId, quote: review.reply };
+}
+
+export function report(
+  { db, clock }: Context,
+  reporterId: string,
+  { target, targetId, reason, note }: RequestOf<typeof fileReport>["body"],
+): Promise<void> {
+  return db.transaction().execute(async (tx) => {
+    const { accusedId, quote } = await examine(tx, { target, targetId });
+    if (accusedId === reporterId) throw new ApiError(400, "invalid", "You cannot report yourself");
+
+    const createdAt = clock.now();
+    await sql`select pg_advisory_xact_lock(hashtextextended(${`reports of ${reporterId}`}, 0))`.execute(tx);
+    const grounds = { reason, note: note || null };
+    await tx
+      .insertInto("reports")
+      .values({ ...grounds, id: randomUUID(), reporterId, target, targetId, accusedId, quote, createdAt })
+      .onConflict((conflict) =>
+        conflict.columns(["targetId", "target", "reporterId"]).where("closedAt", "is", null).doUpdateSet(grounds),
+      )
+      .execute();
+    const { today } = await tx
+      .selectFrom("reports")
+      .select((eb) => eb.fn.countAll<number>().as("today"))
+      .where("reporterId", "=", reporterId)
+      .where("createdAt", ">", before(createdAt, DAY))
+      .executeTakeFirstOrThrow();
+    if (today > MAX_REPORTS_PER_DAY) {
+      throw new ApiError(429, "report_limit", `You can send ${MAX_REPORTS_PER_DAY} reports a day`);
+    }
+  });
+}
+
+export async function closeReportsOn(tx: Transaction, closedAt: Date, { target, targetId }: Target): Promise<void> {
+  await tx
+    .updateTable("reports")
+    .set({ closedAt })
+    .where("targetId", "=", targetId)
+    .where("target", "=", target)
+    .where("closedAt", "is", null)
+    .execute();
+}
+
+/** Erases a user's replies, the reports by and about them, and why they were suspended. Their reviews stay. */
+export async function eraseReviewTracesOf(tx: Transaction, userId: string): Promise<void> {
+  await eraseRepliesOf(tx, userId);
+  await tx.deleteFrom("reports").where("reporterId", "=", userId).execute();
+  await tx
+    .deleteFrom("reports")
+    .where("accusedId", "=", userId)
+    .where((eb) => eb.or([eb("target", "<>", "review"), eb("closedAt", "is not", null)]))
+    .execute();
+  await tx.deleteFrom("suspensions").where("userId", "=", userId).execute();
+}
