@@ -1,9 +1,11 @@
 import type { Context, DueTask } from "./context";
 import { authRoutes, authTasks } from "./features/auth";
+import { feedRoutes } from "./features/feed";
 import { mapRoutes } from "./features/maps";
 import { noticeRoutes, noticeTasks } from "./features/notices";
 import { paymentRoutes, paymentTasks } from "./features/payments";
 import { photoRoutes, photoTasks } from "./features/photos";
+import { reviewRoutes } from "./features/reviews";
 import { socialRoutes } from "./features/social";
 import { userRoutes } from "./features/users";
 import type { Api } from "./http/api";
@@ -17,6 +19,8 @@ export const featureRoutes: ((api: Api, context: Context) => void | Promise<void
   mapRoutes,
   socialRoutes,
   paymentRoutes,
+  reviewRoutes,
+  feedRoutes,
 ];
 
 export const dueTasks: DueTask[] = [forgetOldReplies, ...authTasks, ...photoTasks, ...paymentTasks, ...noticeTasks];

@@ -24,7 +24,8 @@ export const reportInput = z
   .object({ reason: reportReasonSchema, note: text("Details", 0, MAX_NOTE_LENGTH).optional() })
   .refine(({ reason, note }) => reason !== "other" || note, { path: ["note"], error: "Say what is wrong" });
 
-export const decisionInput = z.object({ reason: text("Reason", 1, MAX_NOTE_LENGTH) });
+/** The person concerned is told the reason. */
+export const sanctionInput = z.object({ reason: text("Reason", 1, MAX_NOTE_LENGTH) });
 
 export const fileReport = endpoint({
   method: "POST",
@@ -61,8 +62,8 @@ export const sanctionSchema = caseSchema.extend({ reason: z.string() });
 export type Sanction = z.infer<typeof sanctionSchema>;
 
 const list = { method: "GET", access: "operator", query: pageQuery } as const;
-const decision = { method: "POST", access: "operator", params: idParams, body: decisionInput } as const;
-const partDecision = { ...decision, body: decisionInput.extend({ part: reviewPartSchema.default("review") }) };
+const decision = { method: "POST", access: "operator", params: idParams } as const;
+const whichPart = z.object({ part: reviewPartSchema.default("review") });
 
 export const listReports = endpoint({
   ...list,
@@ -92,21 +93,24 @@ export const dismissReport = endpoint({
 });
 
 export const hideReview = endpoint({
-  ...partDecision,
+  ...decision,
   path: "/operator/reviews/:id/hide",
   summary: "Hide a review, which takes it out of the average, or only its reply",
+  body: whichPart.extend(sanctionInput.shape),
 });
 
 export const restoreReview = endpoint({
-  ...partDecision,
+  ...decision,
   path: "/operator/reviews/:id/restore",
   summary: "Show a hidden review or reply again",
+  body: whichPart,
 });
 
 export const suspendUser = endpoint({
   ...decision,
   path: "/operator/users/:id/suspend",
   summary: "Suspend an account. What has not been picked up is called off; trips under way finish.",
+  body: sanctionInput,
 });
 
 export const liftSuspension = endpoint({

@@ -22,7 +22,10 @@ export interface Target {
 }
 
 /** Who answers for the target, and their words as the public sees them. */
-async function examine(db: Database, { target, targetId }: Target): Promise<{ accusedId: string; quote: string | null }> {
+async function examine(
+  db: Database,
+  { target, targetId }: Target,
+): Promise<{ accusedId: string; quote: string | null }> {
   if (target === "user") {
     return db
       .selectFrom("users")

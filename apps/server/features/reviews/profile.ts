@@ -29,7 +29,9 @@ export async function readProfile(db: Database, viewerId: string, id: string): P
     .select([...personColumns, "users.createdAt", "users.suspendedAt", "carried", "onTime"])
     .select([
       sql<Tally[] | null>`(select json_agg(tally) from star_tallies tally where user_id = users.id)`.as("tallies"),
-      sql<boolean>`exists(select from follows where (follower_id, followee_id) = (${viewerId}, users.id))`.as("isFollowed"),
+      sql<boolean>`exists(select from follows where (follower_id, followee_id) = (${viewerId}, users.id))`.as(
+        "isFollowed",
+      ),
       sql<boolean>`exists(select from blocks where (blocker_id, blocked_id) = (${viewerId}, users.id))`.as("isBlocked"),
     ])
     .where("users.id", "=", id)

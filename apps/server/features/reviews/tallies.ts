@@ -11,7 +11,9 @@ export async function tally(tx: Transaction, review: ReviewRow, change: 1 | -1):
     .insertInto("starTallies")
     .values({ userId: subjectId, role: subjectRole, stars, count: change })
     .onConflict((conflict) =>
-      conflict.columns(["userId", "role", "stars"]).doUpdateSet((eb) => ({ count: eb("starTallies.count", "+", change) })),
+      conflict
+        .columns(["userId", "role", "stars"])
+        .doUpdateSet((eb) => ({ count: eb("starTallies.count", "+", change) })),
     )
     .execute();
 }

@@ -1,0 +1,1 @@
+export { eraseReviewTracesOf } from "./reports";
