@@ -1,5 +1,7 @@
 import type { Context, DueTask } from "./context";
 import { authRoutes, authTasks } from "./features/auth";
+import { chatRoutes } from "./features/chat";
+import { deliveryRoutes, deliveryTasks } from "./features/deliveries";
 import { feedRoutes } from "./features/feed";
 import { mapRoutes } from "./features/maps";
 import { noticeRoutes, noticeTasks } from "./features/notices";
@@ -7,6 +9,7 @@ import { paymentRoutes, paymentTasks } from "./features/payments";
 import { photoRoutes, photoTasks } from "./features/photos";
 import { reviewRoutes } from "./features/reviews";
 import { socialRoutes } from "./features/social";
+import { trackingRoutes, trackingTasks } from "./features/tracking";
 import { userRoutes } from "./features/users";
 import type { Api } from "./http/api";
 import { forgetOldReplies } from "./http/idempotency";
@@ -17,10 +20,21 @@ export const featureRoutes: ((api: Api, context: Context) => void | Promise<void
   photoRoutes,
   noticeRoutes,
   mapRoutes,
+  deliveryRoutes,
+  trackingRoutes,
+  chatRoutes,
   socialRoutes,
   paymentRoutes,
   reviewRoutes,
   feedRoutes,
 ];
 
-export const dueTasks: DueTask[] = [forgetOldReplies, ...authTasks, ...photoTasks, ...paymentTasks, ...noticeTasks];
+export const dueTasks: DueTask[] = [
+  forgetOldReplies,
+  ...authTasks,
+  ...photoTasks,
+  ...paymentTasks,
+  ...noticeTasks,
+  ...deliveryTasks,
+  ...trackingTasks,
+];

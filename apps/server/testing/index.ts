@@ -1,5 +1,6 @@
 export { type Reply, type TestClient, type TestUser } from "./client";
 export { TestClock } from "./clock";
 export { onPostgres } from "./database";
+export { type Scene, deliveryIn, sampleTerms, shifted, signUpTraveler } from "./deliveries";
 export { samplePhoto } from "./photo";
 export { type TestServer, startTestServer } from "./server";

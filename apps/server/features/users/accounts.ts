@@ -48,8 +48,8 @@ export const updateUser = (db: Database, id: string, changes: Partial<Omit<UserR
  * For calls that start something new. Until the transaction ends, the user cannot be deleted or suspended: both lock
  * the row `for update` first.
  */
-export async function requireGoodStanding(tx: Transaction, id: string): Promise<UserRow> {
-  const user = await tx
+export async function requireGoodStanding(db: Database, id: string): Promise<UserRow> {
+  const user = await db
     .selectFrom("users")
     .selectAll()
     .where("id", "=", id)

@@ -96,5 +96,5 @@ create table messages (
   unique (delivery_id, position)
 );
 create index messages_by_sender on messages (sender_id);
-create index messages_unread on messages (recipient_id, delivery_id) where not read;
+create index messages_by_recipient on messages (recipient_id, read, delivery_id);
 `;

@@ -1,0 +1,2 @@
+export { eraseMessagesOf } from "./messages";
+export { chatRoutes } from "./routes";

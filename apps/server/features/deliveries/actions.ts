@@ -1,0 +1,51 @@
+import {
+  CANCEL_PENALTY_CENTS,
+  CARRYING_STATES,
+  DAY,
+  type Delivery,
+  type DeliveryAction,
+  MAX_CODE_ATTEMPTS,
+  type Move,
+  after,
+  deliveryActionSchema,
+  mayMove,
+} from "@tagalong/contract";
+
+import type { DeliveryRow } from "@server/adapters/database";
+
+import { chatIsOpen, hasLapsed } from "./visibility";
+
+export const cancelPenaltyCents = ({ state }: DeliveryRow): number => (state === "accepted" ? CANCEL_PENALTY_CENTS : 0);
+
+export const codeAttemptsLeft = ({ wrongCodes }: DeliveryRow): number => MAX_CODE_ATTEMPTS - wrongCodes;
+
+/** The Shipper has as long as the Traveler's earning is held. */
+export const inContestWindow = ({ deliveredAt }: DeliveryRow, now: Date): boolean =>
+  deliveredAt !== null && now < after(deliveredAt, DAY);
+
+export function actionsFor(
+  row: DeliveryRow,
+  role: Delivery["viewerRole"],
+  now: Date,
+  history: { wasDisputed: boolean; hasReviewed: boolean },
+): DeliveryAction[] {
+  if (role === "operator") return [];
+  const may = (move: Move): boolean => mayMove(move, row.state, role) && !hasLapsed(row, now);
+  const isShipper = role === "shipper";
+  const isParty = role !== "visitor";
+  const offered: Record<DeliveryAction, boolean> = {
+    edit: may("pay"),
+    discard: may("pay"),
+    pay: may("pay"),
+    accept: may("accept"),
+    cancel: may("cancel") || may("release"),
+    pickup: may("pickup"),
+    deliver: role === "traveler" && CARRYING_STATES.includes(row.state) && codeAttemptsLeft(row) > 0,
+    report: may("report") || (may("contest") && inContestWindow(row, now) && !history.wasDisputed),
+    share: isShipper && row.listGroup === "active" && row.state !== "disputed",
+    chat: isParty && chatIsOpen(row, now),
+    review: isParty && row.state === "delivered" && !history.hasReviewed,
+    sendAgain: isShipper && row.listGroup === "ended",
+  };
+  return deliveryActionSchema.options.filter((action) => offered[action]);
+}

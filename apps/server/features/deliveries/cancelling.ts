@@ -1,0 +1,79 @@
+import { type Actor, formatCents, travelerShareCents } from "@tagalong/contract";
+
+import type { DeliveryRow, Transaction } from "@server/adapters/database";
+import type { Context } from "@server/context";
+import { advancePayment } from "@server/features/payments";
+import { ApiError } from "@server/lib/errors";
+
+import { cancelPenaltyCents } from "./actions";
+import { move, requireMove, settle } from "./moves";
+import { lockDelivery } from "./rows";
+import { hasLapsed, requireParty } from "./visibility";
+
+async function callOff(
+  tx: Transaction,
+  now: Date,
+  row: DeliveryRow,
+  actor: Actor,
+  penaltyCents: number,
+): Promise<DeliveryRow> {
+  const cancelled = await move(tx, now, row, "cancel", actor);
+  const shares = { refundCents: row.feeCents - penaltyCents, travelerPayCents: travelerShareCents(penaltyCents) };
+  await settle(tx, now, cancelled, shares);
+  return cancelled;
+}
+
+const giveBack = (tx: Transaction, now: Date, row: DeliveryRow, actor: Actor): Promise<DeliveryRow> =>
+  move(tx, now, row, "release", actor, { travelerId: null });
+
+function penaltyChanged(penaltyCents: number): ApiError {
+  const message =
+    penaltyCents > 0
+      ? `A Traveler has just accepted, so cancelling now costs ${formatCents(penaltyCents)}`
+      : "No Traveler has this job now, so cancelling is free";
+  return new ApiError(409, "penalty_changed", message);
+}
+
+/** The Shipper ends the Delivery; the Traveler only gives the job back. */
+export async function cancel(
+  context: Context,
+  id: string,
+  userId: string,
+  shownPenaltyCents?: number,
+): Promise<DeliveryRow> {
+  const result = await context.db.transaction().execute(async (tx) => {
+    const row = await lockDelivery(tx, id);
+    const now = context.clock.now();
+    if (requireParty(row, userId) === "traveler") return giveBack(tx, now, row, "traveler");
+    if (row.state === "cancelled") return row;
+
+    requireMove(row, now, "cancel", "shipper");
+    const penaltyCents = cancelPenaltyCents(row);
+    if ((shownPenaltyCents ?? penaltyCents) !== penaltyCents) throw penaltyChanged(penaltyCents);
+    return callOff(tx, now, row, "shipper", penaltyCents);
+  });
+  if (result.state === "cancelled") await advancePayment(context, id);
+  return result;
+}
+
+/** For a suspended user: what is not yet picked up is refunded in full, or offered to other Travelers. */
+export async function withdrawUser(context: Context, userId: string): Promise<void> {
+  const { db, clock } = context;
+  const waiting = await db
+    .selectFrom("deliveries")
+    .select("id")
+    .where((eb) => eb.or([eb("shipperId", "=", userId), eb("travelerId", "=", userId)]))
+    .where("listGroup", "=", "active")
+    .execute();
+
+  for (const { id } of waiting) {
+    await db.transaction().execute(async (tx) => {
+      const row = await lockDelivery(tx, id);
+      const now = clock.now();
+      if ((row.state !== "open" && row.state !== "accepted") || hasLapsed(row, now)) return;
+      if (row.shipperId === userId) await callOff(tx, now, row, "operator", 0);
+      else if (row.travelerId === userId) await giveBack(tx, now, row, "operator");
+    });
+    await advancePayment(context, id);
+  }
+}

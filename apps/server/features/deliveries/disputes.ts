@@ -1,0 +1,79 @@
+import { type Actor, formatCents } from "@tagalong/contract";
+
+import type { DeliveryRow, Transaction } from "@server/adapters/database";
+import type { Context } from "@server/context";
+import { freezeMoney } from "@server/features/payments";
+import { withdrawCompletion } from "@server/features/social";
+import { ApiError, invalidField } from "@server/lib/errors";
+
+import { inContestWindow } from "./actions";
+import { countCompletion } from "./handover";
+import { type Shares, move, settle } from "./moves";
+import { lockDelivery } from "./rows";
+import { requireParty } from "./visibility";
+
+export async function openDispute(
+  { clock, log, settings }: Context,
+  tx: Transaction,
+  row: DeliveryRow,
+  openedBy: Actor,
+  reason: string,
+): Promise<DeliveryRow> {
+  const now = clock.now();
+  const isContest = row.state === "delivered";
+  const disputed = await move(tx, now, row, isContest ? "contest" : "report", openedBy);
+  const isFirst = await tx
+    .insertInto("disputes")
+    .values({ deliveryId: row.id, reason, openedBy, openedAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("deliveryId")
+    .executeTakeFirst();
+  if (!isFirst) throw new ApiError(409, "already_disputed", "A problem with this delivery was already decided");
+  if (isContest && !inContestWindow(row, now)) {
+    throw new ApiError(409, "too_late", "A problem can be reported for 24 hours after delivery");
+  }
+  await freezeMoney(tx, row.id);
+  if (settings.OPERATORS.length === 0) {
+    log.warn({ deliveryId: row.id }, "a dispute is waiting, and OPERATORS names nobody to decide it");
+  }
+  return disputed;
+}
+
+export function report(context: Context, id: string, userId: string, reason: string): Promise<DeliveryRow> {
+  return context.db.transaction().execute(async (tx) => {
+    const row = await lockDelivery(tx, id);
+    return openDispute(context, tx, row, requireParty(row, userId), reason);
+  });
+}
+
+interface Ruling extends Shares {
+  deliveryId: string;
+  operatorId: string;
+  outcome: "delivered" | "cancelled";
+  reason: string;
+}
+
+/** Call `advancePayment` after the commit. */
+export async function resolveDispute(tx: Transaction, now: Date, ruling: Ruling): Promise<DeliveryRow> {
+  const { deliveryId: id, operatorId, outcome, reason, refundCents, travelerPayCents } = ruling;
+  const row = await lockDelivery(tx, id);
+  if (operatorId === row.shipperId || operatorId === row.travelerId) {
+    throw new ApiError(403, "own_case", "Another operator must decide a case that you are part of");
+  }
+  for (const [field, cents] of Object.entries({ refundCents, travelerPayCents })) {
+    if (cents > row.feeCents) throw invalidField(field, `At most the fee, ${formatCents(row.feeCents)}`);
+  }
+
+  const resolved =
+    outcome === "delivered"
+      ? await move(tx, now, row, "resolveDelivered", "operator", { deliveredAt: row.deliveredAt ?? now })
+      : await move(tx, now, row, "resolveCancelled", "operator");
+  await tx
+    .updateTable("disputes")
+    .set({ resolution: reason, refundCents, travelerPayCents, resolvedBy: operatorId, resolvedAt: now })
+    .where("deliveryId", "=", id)
+    .execute();
+  await settle(tx, now, resolved, { refundCents, travelerPayCents });
+  await (outcome === "delivered" ? countCompletion(tx, resolved) : withdrawCompletion(tx, id));
+  return resolved;
+}

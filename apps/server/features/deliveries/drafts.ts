@@ -1,0 +1,121 @@
+import {
+  type DeliveryTerms,
+  HANDOVER_CODE_LENGTH,
+  type Point,
+  type Problem,
+  deliveryDistanceKm,
+  distanceProblem,
+  roundedPoint,
+  windowProblem,
+} from "@tagalong/contract";
+
+import type { DeliveryRow, Transaction } from "@server/adapters/database";
+import type { Context } from "@server/context";
+import { ownPhotoIds, releasePhotos } from "@server/features/photos";
+import { requireGoodStanding } from "@server/features/users";
+import { invalidField } from "@server/lib/errors";
+import { randomDigits, randomToken } from "@server/lib/secrets";
+
+import { blankedTerms } from "./erasing";
+import { notYourStep, requireMove } from "./moves";
+import { findDelivery, lockDelivery, updateDelivery } from "./rows";
+import { requireParty } from "./visibility";
+
+export function refuse(problem: Problem<string> | null): void {
+  if (problem) throw invalidField(problem.field, problem.message);
+}
+
+/** Looked up from the rounded point, and never cut from the label: people type house numbers anywhere in that. */
+async function areaOf({ maps }: Context, exact: Point): Promise<string> {
+  const point = roundedPoint(exact);
+  return (await maps.places.areaOf(point)) ?? `Near ${point.lat.toFixed(3)}, ${point.lng.toFixed(3)}`;
+}
+
+async function toColumns(context: Context, terms: DeliveryTerms) {
+  const { pickup, dropoff, itemTitle, sizeClass, weightKg, feeCents } = terms;
+  const [readyAt, deliverBy, updatedAt] = [new Date(terms.readyAt), new Date(terms.deliverBy), context.clock.now()];
+  refuse(distanceProblem(pickup, dropoff) ?? windowProblem(readyAt, deliverBy, updatedAt));
+  const [pickupArea, dropoffArea] = await Promise.all([areaOf(context, pickup), areaOf(context, dropoff)]);
+  return {
+    pickupLat: pickup.lat,
+    pickupLng: pickup.lng,
+    pickupLabel: pickup.label,
+    pickupArea,
+    dropoffLat: dropoff.lat,
+    dropoffLng: dropoff.lng,
+    dropoffLabel: dropoff.label,
+    dropoffArea,
+    distanceKm: deliveryDistanceKm(pickup, dropoff),
+    itemTitle,
+    sizeClass,
+    weightKg,
+    note: terms.note || null,
+    readyAt,
+    deliverBy,
+    feeCents,
+    updatedAt,
+  };
+}
+
+export async function createDraft(
+  context: Context,
+  id: string,
+  shipperId: string,
+  terms: DeliveryTerms,
+): Promise<DeliveryRow> {
+  const columns = await toColumns(context, terms);
+  return context.db.transaction().execute(async (tx) => {
+    await requireGoodStanding(tx, shipperId);
+    const created = await tx
+      .insertInto("deliveries")
+      .values({
+        ...columns,
+        id,
+        shipperId,
+        state: "draft",
+        photoIds: await ownPhotoIds(tx, shipperId, "photoUrls", terms.photoUrls ?? []),
+        handoverCode: randomDigits(HANDOVER_CODE_LENGTH),
+        trackingToken: randomToken(16),
+        createdAt: columns.updatedAt,
+      })
+      .onConflict((conflict) => conflict.column("id").doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    return created ?? findDelivery(tx, id);
+  });
+}
+
+async function lockDraft(tx: Transaction, now: Date, id: string, userId: string): Promise<DeliveryRow> {
+  const row = await lockDelivery(tx, id);
+  if (requireParty(row, userId) !== "shipper") throw notYourStep("shipper");
+  requireMove(row, now, "pay", "shipper");
+  await releasePhotos(tx, now, row.photoIds);
+  return row;
+}
+
+export async function replaceTerms(
+  context: Context,
+  id: string,
+  userId: string,
+  terms: DeliveryTerms,
+): Promise<DeliveryRow> {
+  const columns = await toColumns(context, terms);
+  return context.db.transaction().execute(async (tx) => {
+    const row = await lockDraft(tx, columns.updatedAt, id, userId);
+    const photoIds = await ownPhotoIds(tx, userId, "photoUrls", terms.photoUrls ?? []);
+    return updateDelivery(tx, row, { ...columns, photoIds });
+  });
+}
+
+/** The row stays, emptied, as payment attempts may refer to it. */
+export async function discard({ db, clock }: Context, id: string, userId: string): Promise<void> {
+  await db.transaction().execute(async (tx) => {
+    const now = clock.now();
+    await lockDraft(tx, now, id, userId);
+    await tx
+      .updateTable("deliveries")
+      .set({ ...blankedTerms, itemTitle: "", discardedAt: now })
+      .where("id", "=", id)
+      .execute();
+  });
+}

@@ -1,0 +1,61 @@
+import { sql } from "kysely";
+
+import type { Database, Transaction } from "@server/adapters/database";
+import { releasePhotos } from "@server/features/photos";
+
+const REMOVED = "Address removed";
+const toWholeDegree = (column: string) => sql<number>`round(${sql.ref(column)})`;
+
+/** What is left of the places, note and photos of a Delivery once they are erased. */
+export const blankedTerms = {
+  pickupLat: toWholeDegree("pickup_lat"),
+  pickupLng: toWholeDegree("pickup_lng"),
+  pickupLabel: REMOVED,
+  pickupArea: REMOVED,
+  dropoffLat: toWholeDegree("dropoff_lat"),
+  dropoffLng: toWholeDegree("dropoff_lng"),
+  dropoffLabel: REMOVED,
+  dropoffArea: REMOVED,
+  note: null,
+  photoIds: [],
+};
+
+const isPartyTo = (userId: string) => sql<boolean>`(shipper_id = ${userId} or traveler_id = ${userId})`;
+
+export async function hasActiveDelivery(db: Database, userId: string): Promise<boolean> {
+  const active = db.selectFrom("deliveries").select("id").where(isPartyTo(userId)).where("listGroup", "=", "active");
+  return (await active.limit(1).executeTakeFirst()) !== undefined;
+}
+
+/** Resolves to the ids of the Deliveries that the user shipped or carried. */
+export async function eraseDeliveriesOf(tx: Transaction, now: Date, userId: string): Promise<string[]> {
+  const rows = await tx
+    .selectFrom("deliveries")
+    .select(["id", "pickupPhotoId", "dropoffPhotoId"])
+    .where(isPartyTo(userId))
+    .execute();
+  await releasePhotos(
+    tx,
+    now,
+    rows.flatMap((row) => [row.pickupPhotoId, row.dropoffPhotoId]),
+  );
+  await tx
+    .updateTable("deliveries")
+    .set({ pickupPhotoId: null, dropoffPhotoId: null })
+    .where(isPartyTo(userId))
+    .execute();
+  await tx
+    .updateTable("deliveries")
+    .set({ ...blankedTerms, trackingToken: sql`gen_random_uuid()::text` })
+    .where("shipperId", "=", userId)
+    .execute();
+
+  const ids = rows.map(({ id }) => id);
+  // A report is free text about the two parties, whoever wrote it.
+  await tx
+    .updateTable("disputes")
+    .set({ reason: "Removed when an account was deleted." })
+    .where(sql<boolean>`delivery_id = any(${ids})`)
+    .execute();
+  return ids;
+}

@@ -1,0 +1,14 @@
+export { acceptJob } from "./accepting";
+export { cancel, withdrawUser } from "./cancelling";
+export { deliveryDetail } from "./detail";
+export { report, resolveDispute } from "./disputes";
+export { createDraft } from "./drafts";
+export { deliveryTasks } from "./due";
+export { eraseDeliveriesOf, hasActiveDelivery } from "./erasing";
+export { handOver, markDeparted, pickUp } from "./handover";
+export { notYourStep } from "./moves";
+export { pay } from "./paying";
+export { deliveryRoutes } from "./routes";
+export { findDelivery, lockDelivery } from "./rows";
+export { dropoffOf, jobColumns, pickupOf, toDelivery, toJob } from "./view";
+export { chatIsOpen, findOwnDelivery, requireParty } from "./visibility";

@@ -1,0 +1,72 @@
+import {
+  type DeliveryDetail,
+  acceptDelivery,
+  cancelDelivery,
+  createDelivery,
+  discardDraft,
+  editDraft,
+  getDelivery,
+  handOverDelivery,
+  listDeliveries,
+  payDelivery,
+  pickUpDelivery,
+  reportProblem,
+} from "@tagalong/contract";
+
+import type { DeliveryRow } from "@server/adapters/database";
+import type { Context, Viewer } from "@server/context";
+import type { Api } from "@server/http/api";
+import { notFound } from "@server/lib/errors";
+
+import { acceptJob } from "./accepting";
+import { cancel } from "./cancelling";
+import { deliveryDetail } from "./detail";
+import { report } from "./disputes";
+import { createDraft, discard, replaceTerms } from "./drafts";
+import { handOver, pickUp } from "./handover";
+import { listOwn } from "./listing";
+import { pay } from "./paying";
+import { photoRoute } from "./photo-route";
+import { findDelivery } from "./rows";
+import { maySee, roleIn } from "./visibility";
+
+export function deliveryRoutes(api: Api, context: Context): void {
+  const { db, clock } = context;
+
+  async function show(viewer: Viewer, found: DeliveryRow | Promise<DeliveryRow>): Promise<DeliveryDetail> {
+    const row = await found;
+    return deliveryDetail(context, row, roleIn(row, viewer.id));
+  }
+
+  api.route(listDeliveries, ({ viewer, query }) => listOwn(db, viewer.id, query));
+
+  api.route(getDelivery, async ({ viewer, params }) => {
+    const row = await findDelivery(db, params.id);
+    if (!(await maySee(db, clock.now(), row, viewer.id))) throw notFound();
+    return show(viewer, row);
+  });
+
+  api.route(createDelivery, ({ viewer, actionId, body }) =>
+    show(viewer, createDraft(context, actionId, viewer.id, body)),
+  );
+  api.route(editDraft, ({ viewer, params, body }) => show(viewer, replaceTerms(context, params.id, viewer.id, body)));
+  api.route(discardDraft, ({ viewer, params }) => discard(context, params.id, viewer.id));
+  api.route(payDelivery, ({ viewer, params, body }) =>
+    show(viewer, pay(context, params.id, viewer.id, body.paymentMethod)),
+  );
+  api.route(acceptDelivery, ({ viewer, params }) => show(viewer, acceptJob(context, params.id, viewer.id)));
+  api.route(cancelDelivery, ({ viewer, params, body }) =>
+    show(viewer, cancel(context, params.id, viewer.id, body.penaltyCents)),
+  );
+  api.route(pickUpDelivery, ({ viewer, params, body }) =>
+    show(viewer, pickUp(context, params.id, viewer.id, body.photoUrl)),
+  );
+  api.route(handOverDelivery, ({ viewer, params, body }) =>
+    show(viewer, handOver(context, params.id, viewer.id, body)),
+  );
+  api.route(reportProblem, ({ viewer, params, body }) =>
+    show(viewer, report(context, params.id, viewer.id, body.reason)),
+  );
+
+  photoRoute(api, context);
+}

@@ -1,0 +1,23 @@
+import type { Database, DeliveryRow, Transaction } from "@server/adapters/database";
+import { notFound } from "@server/lib/errors";
+
+const byId = (db: Database, id: string) =>
+  db.selectFrom("deliveries").selectAll().where("id", "=", id).where("discardedAt", "is", null);
+
+export const findDelivery = (db: Database, id: string): Promise<DeliveryRow> =>
+  byId(db, id).executeTakeFirstOrThrow(notFound);
+
+/** Every change starts here, so changes to one Delivery happen one after another. */
+export const lockDelivery = (tx: Transaction, id: string): Promise<DeliveryRow> =>
+  byId(tx, id).forNoKeyUpdate().executeTakeFirstOrThrow(notFound);
+
+export type DeliveryChanges = Partial<Omit<DeliveryRow, "id" | "listGroup">>;
+
+export const updateDelivery = (tx: Transaction, row: DeliveryRow, changes: DeliveryChanges): Promise<DeliveryRow> =>
+  tx
+    .updateTable("deliveries")
+    .set(changes)
+    .where("id", "=", row.id)
+    .where("state", "=", row.state)
+    .returningAll()
+    .executeTakeFirstOrThrow();

@@ -1,0 +1,88 @@
+import { type Delivery, type Person, type Place, roundedPoint, travelerShareCents } from "@tagalong/contract";
+
+import type { DeliveryRow } from "@server/adapters/database";
+import { photoUrlOf } from "@server/features/photos";
+
+export const pickupOf = (row: DeliveryRow): Place => ({
+  lat: row.pickupLat,
+  lng: row.pickupLng,
+  label: row.pickupLabel,
+});
+
+export const dropoffOf = (row: DeliveryRow): Place => ({
+  lat: row.dropoffLat,
+  lng: row.dropoffLng,
+  label: row.dropoffLabel,
+});
+
+/** All that the view of an open job needs. */
+export const jobColumns = [
+  "id",
+  "shipperId",
+  "pickupLat",
+  "pickupLng",
+  "pickupArea",
+  "dropoffLat",
+  "dropoffLng",
+  "dropoffArea",
+  "itemTitle",
+  "sizeClass",
+  "weightKg",
+  "photoIds",
+  "readyAt",
+  "deliverBy",
+  "distanceKm",
+  "feeCents",
+  "createdAt",
+  "updatedAt",
+] as const;
+
+/** An open job as any signed-in user may see it. */
+export const toJob = (row: Pick<DeliveryRow, (typeof jobColumns)[number]>, shipper: Person): Delivery => ({
+  id: row.id,
+  state: "open",
+  viewerRole: "visitor",
+  shipperId: row.shipperId,
+  shipper,
+  travelerId: null,
+  traveler: null,
+  pickup: { ...roundedPoint({ lat: row.pickupLat, lng: row.pickupLng }), label: row.pickupArea },
+  dropoff: { ...roundedPoint({ lat: row.dropoffLat, lng: row.dropoffLng }), label: row.dropoffArea },
+  itemTitle: row.itemTitle,
+  sizeClass: row.sizeClass,
+  weightKg: row.weightKg,
+  note: null,
+  photoUrls: row.photoIds.map((id) => photoUrlOf(id)),
+  readyAt: row.readyAt.toISOString(),
+  deliverBy: row.deliverBy.toISOString(),
+  distanceKm: row.distanceKm,
+  feeCents: row.feeCents,
+  earningCents: travelerShareCents(row.feeCents),
+  currency: "USD",
+  pickupPhotoUrl: null,
+  dropoffPhotoUrl: null,
+  createdAt: row.createdAt.toISOString(),
+  updatedAt: row.updatedAt.toISOString(),
+});
+
+/** A Delivery as one kind of viewer may see it. `personOf` comes from `loadPeople`. */
+export function toDelivery(
+  row: DeliveryRow,
+  viewerRole: Delivery["viewerRole"],
+  personOf: (id: string) => Person,
+): Delivery {
+  const job = toJob(row, personOf(row.shipperId));
+  if (viewerRole === "visitor") return job;
+  return {
+    ...job,
+    state: row.state,
+    viewerRole,
+    travelerId: row.travelerId,
+    traveler: row.travelerId === null ? null : personOf(row.travelerId),
+    pickup: pickupOf(row),
+    dropoff: dropoffOf(row),
+    note: row.note,
+    pickupPhotoUrl: photoUrlOf(row.pickupPhotoId),
+    dropoffPhotoUrl: photoUrlOf(row.dropoffPhotoId),
+  };
+}

@@ -1,0 +1,41 @@
+import { AFTER_CLOSE_MS, type Role, after, mayMove } from "@tagalong/contract";
+
+import type { Database, DeliveryRow } from "@server/adapters/database";
+import { areBlocked } from "@server/features/social";
+import { notFound } from "@server/lib/errors";
+
+import { findDelivery } from "./rows";
+
+type Parties = Pick<DeliveryRow, "shipperId" | "travelerId">;
+
+export function roleIn({ shipperId, travelerId }: Parties, userId: string): Role | "visitor" {
+  if (userId === shipperId) return "shipper";
+  return userId === travelerId ? "traveler" : "visitor";
+}
+
+/** To anyone else, the Delivery does not exist. */
+export function requireParty(row: Parties, userId: string): Role {
+  const role = roleIn(row, userId);
+  if (role === "visitor") throw notFound();
+  return role;
+}
+
+export async function findOwnDelivery(db: Database, id: string, userId: string): Promise<DeliveryRow> {
+  const row = await findDelivery(db, id);
+  requireParty(row, userId);
+  return row;
+}
+
+/** Expired in all but state: the expiry task has yet to reach it. */
+export const hasLapsed = (row: DeliveryRow, now: Date): boolean =>
+  mayMove("expire", row.state, "system") && row.deliverBy <= now;
+
+export const isOnOffer = (row: DeliveryRow, now: Date): boolean => row.state === "open" && !hasLapsed(row, now);
+
+export async function maySee(db: Database, now: Date, row: DeliveryRow, userId: string): Promise<boolean> {
+  if (roleIn(row, userId) !== "visitor") return true;
+  return isOnOffer(row, now) && !(await areBlocked(db, userId, row.shipperId));
+}
+
+export const chatIsOpen = ({ travelerId, closedAt }: DeliveryRow, now: Date): boolean =>
+  travelerId !== null && (closedAt === null || now < after(closedAt, AFTER_CLOSE_MS));

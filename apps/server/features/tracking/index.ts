@@ -1,0 +1,3 @@
+export { progressOf } from "./progress";
+export { trackingRoutes } from "./routes";
+export { eraseTrails, listTrail, trackingTasks } from "./trail";

@@ -1,0 +1,46 @@
+import { CARRYING_STATES, MINUTE, type Point, type Progress, after, greatCircleKm } from "@tagalong/contract";
+
+import type { DeliveryRow } from "@server/adapters/database";
+import { MapError } from "@server/adapters/maps";
+import type { Context } from "@server/context";
+import { dropoffOf } from "@server/features/deliveries";
+
+// For the estimate off the map: town roads wind, and town traffic is slow.
+const ROAD_KM_PER_STRAIGHT_KM = 1.3;
+const TOWN_KM_PER_MINUTE = 0.5;
+
+async function travelTo(
+  { maps }: Context,
+  from: Point,
+  to: Point,
+): Promise<{ durationMin: number; polyline: string | null }> {
+  try {
+    return await maps.router.route([from, to]);
+  } catch (error) {
+    if (!(error instanceof MapError)) throw error;
+    return { durationMin: (greatCircleKm(from, to) * ROAD_KM_PER_STRAIGHT_KM) / TOWN_KM_PER_MINUTE, polyline: null };
+  }
+}
+
+/** There is a position only while the item is being carried. */
+export async function progressOf(context: Context, row: DeliveryRow): Promise<Progress> {
+  const { state } = row;
+  const newest = context.db
+    .selectFrom("pings")
+    .selectAll()
+    .where("deliveryId", "=", row.id)
+    .orderBy("recordedAt", "desc");
+  const ping = CARRYING_STATES.includes(state) && (await newest.limit(1).executeTakeFirst());
+  if (!ping) return { state, position: null, eta: null };
+
+  const { lat, lng, accuracyM, recordedAt } = ping;
+  const { durationMin, polyline } = await travelTo(context, { lat, lng }, dropoffOf(row));
+  const now = context.clock.now();
+  const minutes = Math.max(1, Math.ceil(durationMin));
+  const ageMs = Math.max(0, now.getTime() - recordedAt.getTime());
+  return {
+    state,
+    position: { lat, lng, accuracyM, recordedAt: recordedAt.toISOString(), ageMs },
+    eta: { arrivesAt: after(now, minutes * MINUTE).toISOString(), minutes, isEstimate: polyline === null, polyline },
+  };
+}

@@ -1,0 +1,86 @@
+import { sql } from "kysely";
+
+import { type ReplyOf, greatCircleKm, type uploadPings } from "@tagalong/contract";
+
+import type { Database } from "@server/adapters/database";
+import type { Context } from "@server/context";
+import { markDeparted, notYourStep, requireParty } from "@server/features/deliveries";
+import { batched } from "@server/lib/batch";
+import { ApiError, notFound } from "@server/lib/errors";
+
+import { type UsablePing, usablePings } from "./usable";
+
+const DEPARTED_BEYOND_KM = 0.1;
+
+interface Upload {
+  deliveryId: string;
+  pings: UsablePing[];
+}
+
+async function findTrips(db: Database, ids: string[]) {
+  const rows = await db
+    .selectFrom("deliveries")
+    .select([
+      "id",
+      "state",
+      "shipperId",
+      "travelerId",
+      "pickupLat",
+      "pickupLng",
+      "pickedUpAt",
+      "tripEndedAt",
+      "trailErased",
+    ])
+    .where(sql<boolean>`id = any(${ids})`)
+    .execute();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return ids.map((id) => byId.get(id));
+}
+
+/** One statement, so one commit. A ping sent twice is stored once; the order keeps two such statements from deadlocking. */
+async function storePings(db: Database, uploads: Upload[]): Promise<void> {
+  const pings = uploads.flatMap((upload) => upload.pings);
+  await sql`
+    insert into pings (delivery_id, recorded_at, lat, lng, accuracy_m)
+    select delivery_id, to_timestamp(0) + ms * interval '1 millisecond', lat, lng, accuracy_m
+    from unnest(
+      ${uploads.flatMap((upload) => upload.pings.map(() => upload.deliveryId))}::uuid[],
+      ${pings.map((ping) => ping.recordedAtMs)}::float8[],
+      ${pings.map((ping) => ping.lat)}::float8[],
+      ${pings.map((ping) => ping.lng)}::float8[],
+      ${pings.map((ping) => ping.accuracyM)}::float8[]
+    ) as sent (delivery_id, ms, lat, lng, accuracy_m)
+    order by 1, 2
+    on conflict do nothing`.execute(db);
+}
+
+const notUnderWay = (): ApiError => new ApiError(409, "not_under_way", "This trip is not under way");
+
+type Receive = (deliveryId: string, userId: string, sent: unknown[]) => Promise<ReplyOf<typeof uploadPings>>;
+
+/** Uploads that arrive together share their reads and their commit. Each is answered only once it is stored. */
+export function createPingReceiver(context: Context): Receive {
+  const { db, clock } = context;
+  const findTrip = batched((ids: string[]) => findTrips(db, ids));
+  const store = batched(async (uploads: Upload[]) => {
+    await storePings(db, uploads);
+    return uploads;
+  });
+
+  return async (deliveryId, userId, sent) => {
+    const trip = await findTrip(deliveryId);
+    if (!trip) throw notFound();
+    if (requireParty(trip, userId) !== "traveler") throw notYourStep("traveler");
+    if (!trip.pickedUpAt || trip.trailErased) throw notUnderWay();
+
+    const pings = usablePings(sent, clock.now(), trip.pickedUpAt, trip.tripEndedAt);
+    if (pings.length > 0) await store({ deliveryId, pings });
+    else if (trip.tripEndedAt) throw notUnderWay();
+
+    const pickup = { lat: trip.pickupLat, lng: trip.pickupLng };
+    const hasLeft =
+      trip.state === "picked_up" && pings.some((ping) => greatCircleKm(pickup, ping) > DEPARTED_BEYOND_KM);
+    const { state } = hasLeft ? await markDeparted(context, deliveryId) : trip;
+    return { accepted: pings.length, dropped: sent.length - pings.length, state };
+  };
+}
