@@ -4,6 +4,7 @@ import { chatRoutes } from "./features/chat";
 import { deliveryRoutes, deliveryTasks } from "./features/deliveries";
 import { feedRoutes } from "./features/feed";
 import { mapRoutes } from "./features/maps";
+import { matchingRoutes, matchingTasks } from "./features/matching";
 import { noticeRoutes, noticeTasks } from "./features/notices";
 import { paymentRoutes, paymentTasks } from "./features/payments";
 import { photoRoutes, photoTasks } from "./features/photos";
@@ -25,6 +26,7 @@ export const featureRoutes: ((api: Api, context: Context) => void | Promise<void
   chatRoutes,
   socialRoutes,
   paymentRoutes,
+  matchingRoutes,
   reviewRoutes,
   feedRoutes,
 ];
@@ -34,6 +36,7 @@ export const dueTasks: DueTask[] = [
   ...authTasks,
   ...photoTasks,
   ...paymentTasks,
+  ...matchingTasks,
   ...noticeTasks,
   ...deliveryTasks,
   ...trackingTasks,

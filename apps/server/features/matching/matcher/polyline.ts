@@ -1,9 +1,14 @@
 import { MAX_ROUTE_KM, type Point, decodeLine } from "@tagalong/contract";
 
+import { ApiError } from "@server/lib/errors";
+
 import { type Vector, arcKm, chordKm, pointBetween, toVector } from "./sphere";
 
-/** Its message is fit to show. */
-export class UnusableLine extends Error {}
+export class UnusableLine extends ApiError {
+  constructor(message: string) {
+    super(400, "invalid", message, { polyline: message });
+  }
+}
 
 // Pairs of numbers, each up to five continuation characters and a final one. The decoder itself accepts anything.
 const ENCODED_PAIRS = /^(?:[_-~]{0,5}[?-^][_-~]{0,5}[?-^])+$/;

@@ -1,0 +1,51 @@
+import {
+  acceptTrip,
+  changeTravelerRoute,
+  deleteTravelerRoute,
+  findDetours,
+  getTravelerRoute,
+  listRemainingStops,
+  listTravelerRoutes,
+  markTravelerRouteSeen,
+  planTrip,
+  saveTravelerRoute,
+  searchAlongRoute,
+  searchNearby,
+} from "@tagalong/contract";
+
+import type { Context } from "@server/context";
+import type { Api } from "@server/http/api";
+
+import {
+  changeRoute,
+  deleteRoute,
+  getSavedRoute,
+  listSavedRoutes,
+  markRouteSeen,
+  saveRoute,
+} from "./saved-routes/saved-routes";
+import { findJobsAlongRoute, findNearbyJobs } from "./search/searches";
+import { acceptPlannedJobs } from "./trips/accept";
+import { priceDetours } from "./trips/detours";
+import { makeTripPlan } from "./trips/plans";
+import { findRemainingStops } from "./trips/remaining-stops";
+
+export function matchingRoutes(api: Api, context: Context): void {
+  api.route(searchNearby, ({ viewer, query }) => findNearbyJobs(context, viewer.id, query));
+  api.route(searchAlongRoute, ({ viewer, body }) => findJobsAlongRoute(context, viewer.id, body));
+
+  api.route(findDetours, async ({ viewer, body }) => ({ items: await priceDetours(context, viewer.id, body) }));
+  api.route(planTrip, ({ viewer, body }) => makeTripPlan(context, viewer.id, body));
+  api.route(acceptTrip, ({ viewer, actionId, body }) => acceptPlannedJobs(context, viewer.id, actionId, body.stops));
+  api.route(listRemainingStops, async ({ viewer }) => ({ items: await findRemainingStops(context, viewer.id) }));
+
+  api.route(saveTravelerRoute, ({ viewer, actionId, body }) => saveRoute(context, viewer.id, actionId, body));
+  api.route(listTravelerRoutes, async ({ viewer }) => ({
+    items: await listSavedRoutes(context, viewer.id),
+    nextCursor: null,
+  }));
+  api.route(getTravelerRoute, ({ viewer, params }) => getSavedRoute(context, viewer.id, params.id));
+  api.route(changeTravelerRoute, ({ viewer, params, body }) => changeRoute(context, viewer.id, params.id, body));
+  api.route(markTravelerRouteSeen, ({ viewer, params }) => markRouteSeen(context, viewer.id, params.id));
+  api.route(deleteTravelerRoute, ({ viewer, params }) => deleteRoute(context, viewer.id, params.id));
+}

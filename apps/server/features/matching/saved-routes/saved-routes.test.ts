@@ -1,0 +1,170 @@
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+
+import {
+  DAY,
+  HOUR,
+  MAX_SAVED_ROUTES,
+  MINUTE,
+  acceptDelivery,
+  after,
+  blockUser,
+  cancelDelivery,
+  changeTravelerRoute,
+  deleteTravelerRoute,
+  encodeLine,
+  getTravelerRoute,
+  listTravelerRoutes,
+  markTravelerRouteSeen,
+  saveTravelerRoute,
+} from "@tagalong/contract";
+
+import { startTestServer } from "@server/testing";
+import { shifted, signUpTraveler } from "@server/testing/deliveries";
+import { postJob } from "@server/testing/jobs";
+
+import { announcePostedJobs } from "./alerts";
+import { eraseRoutesOf } from "./saved-routes";
+
+const at = (eastKm, northKm = 0) => shifted({ lat: 39, lng: -98 }, northKm, eastKm);
+const commute = {
+  start: { ...at(0), label: "1 High Street, Sampleton" },
+  end: { ...at(20), label: "The Works" },
+  polyline: encodeLine([at(0), at(20)]),
+  maxDetourKm: 2,
+};
+
+let server, shipper, traveler;
+const pushed = [];
+const save = (changes, owner = traveler) => owner.call(saveTravelerRoute, { body: { ...commute, ...changes } });
+const post = (from = at(2), to = at(9), terms = {}) => postJob(server, shipper, [from, to], terms);
+const countOf = async ({ id }) => (await traveler.call(getTravelerRoute, { params: { id } })).newJobCount;
+
+async function alertsTo(user = traveler) {
+  await server.runDueWork();
+  return pushed.filter(({ userId, data }) => userId === user.id && data.kind === "route");
+}
+
+beforeAll(async () => {
+  server = await startTestServer();
+  server.context.push.onReceive((message) => pushed.push(message));
+});
+beforeEach(async () => {
+  server.clock.advance(2 * DAY);
+  shipper = await server.signUp();
+  traveler = await signUpTraveler(server);
+});
+afterAll(() => server.close());
+
+describe("a saved route", () => {
+  test("is named after its ends, listed, changed and deleted", async () => {
+    const departAt = after(server.clock.now(), HOUR).toISOString();
+    const route = await save({ size: "S,M", departAt });
+    const params = { id: route.id };
+    expect(route).toMatchObject({ ...commute, name: "1 High Street to The Works", size: ["S", "M"], departAt });
+
+    const renamed = await traveler.call(changeTravelerRoute, { params, body: { name: "  To work " } });
+    expect(renamed).toEqual({ ...route, name: "To work" });
+    const changed = await traveler.call(changeTravelerRoute, { params, body: { departAt: null, size: [] } });
+    expect(changed).toEqual({ ...renamed, departAt: null, size: [] });
+    expect((await traveler.call(listTravelerRoutes)).items).toEqual([changed]);
+
+    await traveler.call(deleteTravelerRoute, { params });
+    expect((await traveler.call(listTravelerRoutes)).items).toEqual([]);
+  });
+
+  test("is nobody else's to see or touch, and goes with the account", async () => {
+    const route = await save();
+    await post();
+    await server.runDueWork();
+    for (const endpoint of [getTravelerRoute, changeTravelerRoute, markTravelerRouteSeen, deleteTravelerRoute]) {
+      expect((await shipper.attempt(endpoint, { params: { id: route.id } })).status).toBe(404);
+    }
+    expect(await countOf(route)).toBe(1);
+    await server.context.db.transaction().execute((tx) => eraseRoutesOf(tx, traveler.id));
+    expect((await traveler.call(listTravelerRoutes)).items).toEqual([]);
+  });
+
+  test("needs a usable line, and room among the others even when saved in parallel", async () => {
+    const broken = await traveler.attempt(saveTravelerRoute, { body: { ...commute, polyline: "to work" } });
+    expect(broken).toMatchObject({ status: 400, body: { fields: { polyline: expect.any(String) } } });
+    const saves = Array.from({ length: MAX_SAVED_ROUTES + 3 }, () =>
+      traveler.attempt(saveTravelerRoute, { body: commute }),
+    );
+    const refused = (await Promise.all(saves)).filter(({ status }) => status !== 200);
+    expect(refused).toMatchObject(Array(3).fill({ status: 409, body: { code: "too_many_routes" } }));
+  });
+});
+
+describe("a new job", () => {
+  test("is announced once, however many routes it fits and servers look, and is counted until seen", async () => {
+    const routes = [await save({ name: "To work" }), await save({ name: "To work" })];
+    const id = await post();
+    await Promise.all(Array.from({ length: 4 }, () => announcePostedJobs(server.context)));
+    expect(await alertsTo()).toMatchObject([{ title: "New job along To work", body: "Box of books: earn $10.40" }]);
+    expect(routes.map((route) => route.id)).toContain((await alertsTo())[0].data.targetId);
+    expect(await Promise.all(routes.map(countOf))).toEqual([1, 1]);
+
+    const other = await signUpTraveler(server);
+    await other.call(acceptDelivery, { params: { id } });
+    expect(await countOf(routes[0])).toBe(0);
+    await other.call(cancelDelivery, { params: { id } });
+    expect(await alertsTo()).toHaveLength(1);
+
+    await traveler.call(markTravelerRouteSeen, { params: { id: routes[0].id } });
+    expect(await Promise.all(routes.map(countOf))).toEqual([0, 1]);
+    server.clock.advance(4 * HOUR);
+    expect(await countOf(routes[1])).toBe(0);
+  });
+
+  test("is not announced unless a search of the route would list it", async () => {
+    await post();
+    server.clock.advance(MINUTE);
+    const departAt = after(server.clock.now(), 2 * HOUR).toISOString();
+    const route = await save({ size: ["M"], minFeeCents: 1000, hideAgainstTravel: true, departAt });
+    const blocker = await server.signUp();
+    await blocker.call(blockUser, { params: { id: traveler.id } });
+
+    await post(at(2), at(9, 4));
+    await post(at(9), at(2));
+    await post(at(2), at(9), { sizeClass: "L" });
+    await post(at(2), at(9), { feeCents: 999 });
+    await post(at(2), at(9), { deliverBy: departAt });
+    await postJob(server, traveler, [at(2), at(9)]);
+    await postJob(server, blocker, [at(2), at(9)]);
+    await shipper.call(cancelDelivery, { params: { id: await post() } });
+    await post(at(-1.9), at(21.9), { itemTitle: "Fits" });
+
+    expect(await alertsTo()).toMatchObject([{ body: expect.stringContaining("Fits") }]);
+    expect(await countOf(route)).toBe(1);
+  });
+
+  test("is counted but not announced with alerts off, and a rename keeps the count", async () => {
+    const route = await save({ alerts: false });
+    const change = (body) => traveler.call(changeTravelerRoute, { params: { id: route.id }, body });
+    await post();
+    expect(await alertsTo()).toEqual([]);
+    expect(await change({ name: "Quiet" })).toMatchObject({ newJobCount: 1 });
+    expect(await change({ maxDetourKm: 8 })).toMatchObject({ newJobCount: 0 });
+    await post(at(2, 7), at(9, 7));
+    expect(await alertsTo()).toEqual([]);
+    expect(await countOf(route)).toBe(1);
+  });
+
+  test("is announced across the antimeridian", async () => {
+    await save({ polyline: encodeLine([179.9, -179.9].map((lng) => ({ lat: -16.8, lng }))) });
+    await post({ lat: -16.81, lng: -179.97 }, { lat: -16.8, lng: -179.92 });
+    expect(await alertsTo()).toHaveLength(1);
+  });
+
+  test("reaches every owner when there are more routes than one read takes", async () => {
+    const north = { polyline: encodeLine([at(0, 100), at(20, 100)]) };
+    const owners = await Promise.all(Array.from({ length: 11 }, () => server.signUp()));
+    for (const owner of owners) await Promise.all(Array.from({ length: MAX_SAVED_ROUTES }, () => save(north, owner)));
+    await post(at(2, 100), at(9, 100));
+    for (const owner of owners) {
+      expect(await alertsTo(owner)).toHaveLength(1);
+      const { items } = await owner.call(listTravelerRoutes);
+      expect(items.map((route) => route.newJobCount)).toEqual(Array(MAX_SAVED_ROUTES).fill(1));
+    }
+  });
+});

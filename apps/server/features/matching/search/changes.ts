@@ -1,0 +1,93 @@
+import { sql } from "kysely";
+
+import type { Database } from "@server/adapters/database";
+
+import type { OpenJob } from "../matcher/job-table";
+import { type CardRow, cardRow, epochMs } from "./card-rows";
+
+const LOAD_BATCH_SIZE = 5000;
+
+/** Which transactions a statement could see: all below `next`, except those `running`. */
+export interface Snapshot {
+  next: string;
+  running: string[];
+}
+
+export interface Changes {
+  snapshot: Snapshot;
+  /** Null where a job is no longer open. */
+  jobs: [id: string, job: OpenJob | null][];
+  profileIds: string[];
+  blocks: [viewerId: string, otherId: string][];
+  cards: CardRow[];
+}
+
+const snapshot = sql<Snapshot>`json_build_object(
+  'next', pg_snapshot_xmax(pg_current_snapshot())::text,
+  'running', array(select pg_snapshot_xip(pg_current_snapshot())::text))`;
+
+const openJob = sql<OpenJob>`json_build_object(
+  'id', id, 'shipperId', shipper_id, 'sizeClass', size_class, 'feeCents', fee_cents,
+  'pickup', json_build_object('lat', pickup_lat, 'lng', pickup_lng),
+  'dropoff', json_build_object('lat', dropoff_lat, 'lng', dropoff_lng),
+  'deliverByMs', ${epochMs("deliverBy")})`;
+
+/**
+ * Rows whose transaction the last snapshot could not see, whenever it began and however long it took. The upper bound
+ * passes over stamps that a restore brought along from another cluster.
+ */
+const stampedSinceAsked = (table: string) => sql`(
+  select * from ${sql.table(table)}
+  where stamp >= (select next from asked) and stamp < pg_snapshot_xmax(pg_current_snapshot())
+  union all
+  select * from ${sql.table(table)} where stamp = any((select running from asked)::xid8[])) as changed`;
+
+// Kept apart in `asked`, the parameters are hidden from the planner, which then plans once and not for every call.
+const changesSinceAsked = sql`
+  select ${snapshot} as snapshot,
+    array_to_json(array(
+      select json_build_array(id, case when state = 'open' then ${openJob} end)
+      from ${stampedSinceAsked("deliveries")})) as jobs,
+    array_to_json(array(select id from ${stampedSinceAsked("users")})) as profile_ids,
+    array_to_json(array(
+      select array[blocker_id, blocked_id] from blocks where blocker_id = any((select viewers from asked)::uuid[])
+      union all
+      select array[blocked_id, blocker_id] from blocks where blocked_id = any((select viewers from asked)::uuid[])
+    )) as blocks,
+    array_to_json(array(
+      select ${cardRow} from deliveries
+      where id = any((select cards from asked)::uuid[]) and state = 'open')) as cards`;
+
+/** One statement, so that all of it is true of one moment. */
+export async function readChanges(
+  db: Database,
+  since: Snapshot,
+  viewerIds: string[],
+  cardIds: string[],
+): Promise<Changes> {
+  const { rows } = await sql<Changes>`
+    with asked as materialized (
+      select ${since.next}::xid8 as next, ${since.running}::text[]::xid8[] as running,
+        ${viewerIds}::uuid[] as viewers, ${cardIds}::uuid[] as cards)
+    ${changesSinceAsked}`.execute(db);
+  return rows[0]!;
+}
+
+/** Resolves to a snapshot from before the first batch, so catching up from it mends whatever changed meanwhile. */
+export async function readOpenJobs(db: Database, onJob: (job: OpenJob) => void): Promise<Snapshot> {
+  const start = await db.selectNoFrom(snapshot.as("snapshot")).executeTakeFirstOrThrow();
+  let lastId: string | undefined;
+  do {
+    const batch = await selectOpenJobs(db)
+      .$if(lastId !== undefined, (query) => query.where("id", ">", lastId!))
+      .orderBy("id")
+      .limit(sql.lit(LOAD_BATCH_SIZE))
+      .execute();
+    for (const { job } of batch) onJob(job);
+    lastId = batch[LOAD_BATCH_SIZE - 1]?.job.id;
+  } while (lastId);
+  return start.snapshot;
+}
+
+export const selectOpenJobs = (db: Database) =>
+  db.selectFrom("deliveries").select(openJob.as("job")).where("state", "=", sql.lit("open"));

@@ -1,0 +1,64 @@
+import * as z from "zod";
+
+import {
+  type Delivery,
+  type NearbyJob,
+  type NearbyQuery,
+  type Page,
+  type Point,
+  type RouteJob,
+  type RouteSearch,
+  idSchema,
+} from "@tagalong/contract";
+
+import type { Context } from "@server/context";
+import { decodeCursor, toPage } from "@server/lib/paging";
+
+import { departure } from "../departure";
+import { Circle, Corridor } from "../matcher/areas";
+import type { Search } from "../matcher/find-matches";
+import { RouteLine } from "../matcher/route-line";
+import { toVector } from "../matcher/sphere";
+import { jobIndexOf } from "./job-index";
+
+const position = z.object({ rank: z.number().int().min(0), id: idSchema });
+
+async function searchPage<Item>(
+  { db }: Context,
+  viewerId: string,
+  { cursor, limit, size, minFeeCents }: NearbyQuery | RouteSearch,
+  { area, dueAfter }: Pick<Search, "area" | "dueAfter">,
+  toItem: (job: Delivery, rank: number) => Item,
+): Promise<Page<Item>> {
+  const after = decodeCursor(position, cursor);
+  const found = await jobIndexOf(db).search(viewerId, {
+    area,
+    dueAfter,
+    sizes: size,
+    minFeeCents,
+    after,
+    limit: limit + 1,
+  });
+  const { items, nextCursor } = toPage(found, limit, ({ rank, id }) => ({ rank, id }));
+  return { items: items.filter(({ job }) => job).map(({ job, rank }) => toItem(job!, rank)), nextCursor };
+}
+
+export function findNearbyJobs(context: Context, viewerId: string, query: NearbyQuery): Promise<Page<NearbyJob>> {
+  const area = new Circle(query, query.radiusKm);
+  return searchPage(context, viewerId, query, { area, dueAfter: context.clock.now() }, (job, rank) => ({
+    ...job,
+    awayKm: area.awayKm(rank),
+  }));
+}
+
+const vectorOf = ({ lat, lng }: Point) => toVector(lat, lng);
+
+export function findJobsAlongRoute(context: Context, viewerId: string, query: RouteSearch): Promise<Page<RouteJob>> {
+  const area = new Corridor(new RouteLine(query.polyline), query.maxDetourKm, query.hideAgainstTravel ?? false);
+  const dueAfter = departure(query.departAt, context.clock.now());
+  return searchPage(context, viewerId, query, { area, dueAfter }, (job, rank) => ({
+    ...job,
+    alongKm: area.alongKm(rank),
+    againstTravel: area.isAgainstTravel(vectorOf(job.pickup), vectorOf(job.dropoff)),
+  }));
+}
