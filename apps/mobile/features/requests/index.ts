@@ -1,1 +1,2 @@
+export { NewRequest } from "./components/new-request";
 export { ShipperHome } from "./components/shipper-home";

@@ -6,10 +6,14 @@ import { useWhileFocused } from "@/hooks/use-while-focused";
 import { call } from "@/lib/api";
 import { pagedQuery } from "@/lib/react-query";
 
-export const useShipments = (group: DeliveryGroup) =>
-  useInfiniteQuery({
-    ...pagedQuery(["deliveries", "list", "shipper", group], (cursor, signal) =>
+/** The Deliveries that the user ships: one group of them, or all. Only those under way change by themselves. */
+export function useShipments(group?: DeliveryGroup) {
+  const { subscribed, refetchInterval } = useWhileFocused(group === "active" && 20 * SECOND);
+  return useInfiniteQuery({
+    ...pagedQuery(["deliveries", "list", "shipper", group ?? "all"], (cursor, signal) =>
       call(listDeliveries, { query: { role: "shipper", group, cursor }, signal }),
     ),
-    ...useWhileFocused(group === "active" && 20 * SECOND),
+    subscribed,
+    refetchInterval: ({ state }) => Boolean(state.data?.pages[0]?.items.length) && refetchInterval,
   });
+}

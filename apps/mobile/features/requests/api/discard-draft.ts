@@ -1,0 +1,28 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+
+import { discardDraft } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+import { confirm } from "@/lib/confirm";
+import { useMe } from "@/lib/session";
+
+import { type Origin, eraseUnfinished } from "../unfinished";
+
+/** Gives a function that asks first, then drops the form and its draft, if it has one. */
+export function useDiscardRequest(): (origin: Origin, onDiscarded?: () => void) => Promise<void> {
+  const userId = useMe().id;
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationFn: async (origin: Origin) => {
+      if (origin.draftId) await call(discardDraft, { params: { id: origin.draftId } });
+      await eraseUnfinished(userId, origin);
+    },
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ["deliveries", "list"] }),
+  });
+
+  return async (origin, onDiscarded) => {
+    const question = { title: "Discard this request?", message: "Its addresses, details and photos will be removed." };
+    const isSure = await confirm({ ...question, confirmLabel: "Discard", cancelLabel: "Keep it", destructive: true });
+    if (isSure) mutate(origin, { onSuccess: onDiscarded });
+  };
+}

@@ -1,0 +1,45 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { getDelivery } from "@tagalong/contract";
+
+import { ApiError, call, hasCode } from "@/lib/api";
+import { useMe } from "@/lib/session";
+
+import { STEPS } from "../request-rules";
+import { blankRequest, repeatOf, valuesOfDraft } from "../request-values";
+import { type Origin, type Unfinished, eraseUnfinished, readUnfinished } from "../unfinished";
+
+const SUMMARY = STEPS.length - 1;
+
+async function startingPoint(userId: string, origin: Origin): Promise<Unfinished | { paidId: string }> {
+  const kept = await readUnfinished(userId, origin);
+  const id = origin.draftId ?? origin.fromDeliveryId;
+  const now = new Date();
+  if (!id) return kept ?? { step: 0, values: blankRequest(now) };
+
+  try {
+    const delivery = await call(getDelivery, { params: { id } });
+    if (delivery.viewerRole !== "shipper") throw new ApiError(404, { code: "not_found", message: "Not found" });
+    if (!origin.draftId) return kept ?? { step: SUMMARY, values: repeatOf(delivery, now) };
+    if (delivery.state === "draft") return kept ?? { step: SUMMARY, values: valuesOfDraft(delivery, now) };
+    await eraseUnfinished(userId, origin);
+    return { paidId: id };
+  } catch (error) {
+    if (kept && hasCode(error, "offline")) return kept;
+    throw error;
+  }
+}
+
+/** What the form opens with, unless its draft turns out to be paid for, as after closing the app mid-payment. */
+export function useStartingPoint(origin: Origin) {
+  const userId = useMe().id;
+  return useQuery({
+    queryKey: ["request-form", userId, origin],
+    queryFn: () => startingPoint(userId, origin),
+    networkMode: "always",
+    retry: false,
+    staleTime: "static",
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}

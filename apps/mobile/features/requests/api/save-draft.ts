@@ -1,0 +1,40 @@
+import { randomUUID } from "expo-crypto";
+
+import { type DeliveryDetail, type DeliveryTerms, createDelivery, editDraft, getDelivery } from "@tagalong/contract";
+
+import { call, isRefusal } from "@/lib/api";
+
+import type { OpenRequest } from "../unfinished";
+
+async function createDraft(request: OpenRequest, terms: DeliveryTerms): Promise<DeliveryDetail> {
+  const creation = request.state.creation ?? { idempotencyKey: randomUUID(), body: terms };
+  await request.change({ creation });
+  try {
+    const draft = await call(createDelivery, creation);
+    await request.becomeDraft(draft.id);
+    return creation.body === terms ? draft : await replaceTerms(draft.id, terms);
+  } catch (error) {
+    if (!isRefusal(error) || request.origin.draftId) throw error;
+    await request.change({ creation: undefined });
+    // What was refused may be an earlier try, whose window has passed since.
+    if (creation.body !== terms) return createDraft(request, terms);
+    throw error;
+  }
+}
+
+async function replaceTerms(id: string, body: DeliveryTerms): Promise<DeliveryDetail> {
+  try {
+    return await call(editDraft, { params: { id }, body });
+  } catch (error) {
+    // An earlier payment whose reply was lost has frozen the terms.
+    const delivery = isRefusal(error) && (await call(getDelivery, { params: { id } }));
+    if (delivery && delivery.state !== "draft") return delivery;
+    throw error;
+  }
+}
+
+/** One form makes one draft, however often this runs and whichever replies are lost. */
+export function saveDraft(request: OpenRequest, terms: DeliveryTerms): Promise<DeliveryDetail> {
+  const { draftId } = request.origin;
+  return draftId ? replaceTerms(draftId, terms) : createDraft(request, terms);
+}

@@ -1,0 +1,27 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+
+import { type DeliveryTerms, payDelivery } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+import type { OpenRequest } from "../unfinished";
+import { saveDraft } from "./save-draft";
+
+/** Saves the draft and, given a card, pays for it. */
+export function useSubmitRequest(request: OpenRequest, onDraft: (draftId: string) => void) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async ({ terms, paymentMethod }: { terms: DeliveryTerms; paymentMethod?: string }) => {
+      let delivery = await saveDraft(request, terms);
+      onDraft(delivery.id);
+      if (paymentMethod && delivery.state === "draft") {
+        delivery = await call(payDelivery, { params: { id: delivery.id }, body: { paymentMethod } });
+      }
+      await request.close();
+      return delivery;
+    },
+    onSuccess: (delivery) => void queryClient.setQueryData(["deliveries", "detail", delivery.id], delivery),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ["deliveries", "list"] }),
+    meta: { inlineErrors: true },
+  });
+}

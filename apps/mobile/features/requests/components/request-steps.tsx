@@ -1,0 +1,59 @@
+import { useLayoutEffect, useState } from "react";
+
+import { useNavigation } from "@react-navigation/native";
+
+import { ActionBar, HeaderButton, Screen, ScrollScreen } from "@/components/screens";
+import { Pill } from "@/components/ui";
+import { useIsUploadingPhoto } from "@/hooks/use-photo-upload";
+import { useMe } from "@/lib/session";
+
+import { useDiscardRequest } from "../api/discard-draft";
+import { useRequestForm } from "../hooks/use-request-form";
+import { STEPS } from "../request-rules";
+import { OpenRequest, type Origin, type Unfinished } from "../unfinished";
+import { ItemStep } from "./item-step";
+import { PayStep } from "./pay-step";
+import { PlaceStep } from "./place-step";
+import { PriceStep } from "./price-step";
+import { StepProgress } from "./step-progress";
+import { TimeStep } from "./time-step";
+
+export function RequestSteps({ origin, start }: { origin: Origin; start: Unfinished }) {
+  const navigation = useNavigation();
+  const userId = useMe().id;
+  const [request] = useState(() => new OpenRequest(userId, origin, start));
+  const steps = useRequestForm(request);
+  const { form, step, goTo, next } = steps;
+  const discard = useDiscardRequest();
+  const isUploading = useIsUploadingPhoto();
+
+  useLayoutEffect(() => {
+    const onPress = () => discard(request.origin, navigation.goBack);
+    navigation.setOptions({ headerRight: () => <HeaderButton icon="trash-can-outline" label="Discard request" onPress={onPress} /> });
+  }, [navigation, discard, request]);
+
+  const top = <StepProgress step={step} />;
+  const footer = (
+    <ActionBar>
+      {step > 0 && <Pill mode="outlined" label="Previous" disabled={isUploading} onPress={() => goTo(step - 1)} />}
+      <Pill label="Next" disabled={isUploading} onPress={next} />
+    </ActionBar>
+  );
+
+  const title = STEPS[step]?.title;
+  if (title === "Pay") return <PayStep top={top} request={request} steps={steps} />;
+  if (title === "Pickup" || title === "Drop-off") {
+    return (
+      <Screen top={top} footer={footer}>
+        <PlaceStep key={title} form={form} name={title === "Pickup" ? "pickup" : "dropoff"} />
+      </Screen>
+    );
+  }
+  return (
+    <ScrollScreen key={title} top={top} footer={footer}>
+      {title === "Item" && <ItemStep form={form} />}
+      {title === "Time" && <TimeStep form={form} />}
+      {title === "Price" && <PriceStep form={form} />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider, Icon, Text, TouchableRipple } from "react-native-paper";
+
+import { formatCents } from "@tagalong/contract";
+
+import { Card, QuietText } from "@/components/ui";
+import { formatWindow } from "@/lib/dayjs";
+import { MIN_TARGET, space, useAppTheme } from "@/lib/theme";
+
+import { STEPS, typedWeight } from "../request-rules";
+import { type RequestValues, windowOf } from "../request-values";
+
+interface RequestSummaryProps {
+  values: RequestValues;
+  feeCents: number;
+  onEdit: (step: number) => void;
+}
+
+/** One line for each earlier step, leading back to it. */
+export function RequestSummary({ values, feeCents, onEdit }: RequestSummaryProps) {
+  const { colors } = useAppTheme();
+  const { readyAt, deliverBy } = windowOf(values, new Date());
+  const photos = values.photoUrls.length;
+  const item = [
+    values.itemTitle,
+    `Size ${values.sizeClass}`,
+    `${typedWeight.safeParse(values.weightKg).data} kg`,
+    ...(photos > 0 ? [photos === 1 ? "1 photo" : `${photos} photos`] : []),
+  ];
+  const lines: { icon: string; color?: string; text: ReactNode }[] = [
+    { icon: "circle-slice-8", color: colors.success, text: values.pickup?.label },
+    { icon: "map-marker", color: colors.error, text: values.dropoff?.label },
+    { icon: "package-variant-closed", text: item.join(" · ") },
+    { icon: "clock-outline", text: formatWindow(readyAt, deliverBy) },
+    { icon: "cash", text: formatCents(feeCents) },
+  ];
+
+  return (
+    <Card>
+      {lines.map(({ icon, color = colors.onSurfaceVariant, text }, step) => (
+        <View key={icon} style={styles.entry}>
+          {step > 0 && <Divider />}
+          <TouchableRipple role="button" accessibilityHint="Changes it" onPress={() => onEdit(step)}>
+            <View style={styles.line}>
+              <Icon source={icon} size={22} color={color} />
+              <View style={styles.words}>
+                <QuietText variant="labelMedium">{STEPS[step]?.title}</QuietText>
+                <Text variant="bodyLarge">{text}</Text>
+              </View>
+              <Icon source="pencil-outline" size={20} color={colors.primary} />
+            </View>
+          </TouchableRipple>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { gap: space.gap },
+  line: { minHeight: MIN_TARGET, flexDirection: "row", alignItems: "center", gap: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,77 @@
+import dayjs from "dayjs";
+
+import { type Delivery, HOUR, type Place, type SizeClass, deliveryDistanceKm, suggestedFee } from "@tagalong/contract";
+
+export const WINDOW_HOURS = [2, 4, 8, 24] as const;
+const USUAL_HOURS = 4;
+
+/** A request as it is typed. */
+export type RequestValues = {
+  pickup: Place | null;
+  dropoff: Place | null;
+  itemTitle: string;
+  sizeClass: SizeClass;
+  weightKg: string;
+  photoUrls: string[];
+  note: string;
+  /** "now" stays now, however long the form lies unfinished. */
+  ready: "now" | "later";
+  readyAt: string;
+  within: (typeof WINDOW_HOURS)[number] | "custom";
+  deliverBy: string;
+  /** In dollars. Null follows the suggestion, as the places and the size change. */
+  fee: string | null;
+};
+
+export const toDollars = (cents: number): string => (cents / 100).toFixed(2);
+
+export function blankRequest(now: Date): RequestValues {
+  const nextHour = dayjs(now).add(1, "hour").startOf("hour");
+  return {
+    pickup: null,
+    dropoff: null,
+    itemTitle: "",
+    sizeClass: "S",
+    weightKg: "",
+    photoUrls: [],
+    note: "",
+    ready: "now",
+    readyAt: nextHour.toISOString(),
+    within: USUAL_HOURS,
+    deliverBy: nextHour.add(USUAL_HOURS, "hour").toISOString(),
+    fee: null,
+  };
+}
+
+/** The same item between the same places, in a fresh window. */
+export function repeatOf(delivery: Delivery, now: Date): RequestValues {
+  const { pickup, dropoff, itemTitle, sizeClass, photoUrls, feeCents } = delivery;
+  const wasSuggested = feeCents === suggestedFee(delivery.distanceKm, sizeClass).totalCents;
+  return {
+    ...blankRequest(now),
+    ...{ pickup, dropoff, itemTitle, sizeClass, photoUrls },
+    weightKg: String(delivery.weightKg),
+    note: delivery.note ?? "",
+    fee: wasSuggested ? null : toDollars(feeCents),
+  };
+}
+
+export function valuesOfDraft(draft: Delivery, now: Date): RequestValues {
+  const { readyAt, deliverBy } = draft;
+  const within = WINDOW_HOURS.find((hours) => dayjs(deliverBy).diff(readyAt) === hours * HOUR) ?? "custom";
+  const start = dayjs(readyAt).isAfter(now) ? ({ ready: "later", readyAt } as const) : undefined;
+  return { ...repeatOf(draft, now), ...start, within, deliverBy };
+}
+
+export function windowOf(values: RequestValues, now: Date): { readyAt: Date; deliverBy: Date } {
+  const readyAt = values.ready === "now" ? dayjs(now).startOf("minute") : dayjs(values.readyAt);
+  const deliverBy = values.within === "custom" ? dayjs(values.deliverBy) : readyAt.add(values.within, "hour");
+  return { readyAt: readyAt.toDate(), deliverBy: deliverBy.toDate() };
+}
+
+export function quoteFor({ pickup, dropoff, sizeClass }: RequestValues) {
+  const distanceKm = pickup && dropoff ? deliveryDistanceKm(pickup, dropoff) : 0;
+  return { distanceKm, ...suggestedFee(distanceKm, sizeClass) };
+}
+
+export const typedFeeOf = (values: RequestValues): string => values.fee ?? toDollars(quoteFor(values).totalCents);
