@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { EditProfile } from "@/features/auth";
+import { NewRequest } from "@/features/requests";
 import type { StackParams } from "@/lib/navigation";
 
 import { stackOptions } from "./container";
@@ -13,6 +14,7 @@ export function MainStack() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
       <Stack.Screen name="EditProfile" component={EditProfile} options={{ title: "Edit profile" }} />
+      <Stack.Screen name="NewRequest" component={NewRequest} options={{ title: "New request" }} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import type { LinkingOptions, NavigatorScreenParams, StaticScreenProps } from "@react-navigation/native";
+import type { LinkingOptions, NavigatorScreenParams, RouteProp } from "@react-navigation/native";
 
 import type { DeliveryGroup } from "@tagalong/contract";
 
@@ -34,10 +34,10 @@ export type StackParams = {
 
 export type EntryParams = { SignIn: undefined; ProfileSetup: undefined };
 
+type AllParams = StackParams & TabParams;
+
 /** The props of a screen: `function Chat({ route }: ScreenProps<"Chat">)`. */
-export type ScreenProps<Name extends keyof (StackParams & TabParams)> = StaticScreenProps<
-  (StackParams & TabParams)[Name]
->;
+export type ScreenProps<Name extends keyof AllParams> = { route: RouteProp<AllParams, Name> };
 
 declare global {
   namespace ReactNavigation {

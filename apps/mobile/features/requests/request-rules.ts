@@ -54,7 +54,10 @@ export function checkRequest(values: RequestValues, now: Date): { terms?: Delive
     feeCents: typedFeeOf(values),
   });
   const messages = (parsed.error?.issues ?? []).map(({ path, message }): [string, string] => [path.join("."), message]);
-  for (const problem of [pickup && dropoff && distanceProblem(pickup, dropoff), windowProblem(readyAt, deliverBy, now)]) {
+  for (const problem of [
+    pickup && dropoff && distanceProblem(pickup, dropoff),
+    windowProblem(readyAt, deliverBy, now),
+  ]) {
     if (problem) messages.push([problem.field, problem.message]);
   }
   return { terms: messages.length === 0 ? parsed.data : undefined, problems: toProblems(messages) };

@@ -17,7 +17,12 @@ interface PaymentSheetProps {
   onDismiss: () => void;
 }
 
-const CARDS = testCards.map(({ token, label, hint }) => ({ value: token, label, description: hint, icon: "credit-card-outline" }));
+const CARDS = testCards.map(({ token, label, hint }) => ({
+  value: token,
+  label,
+  description: hint,
+  icon: "credit-card-outline",
+}));
 
 export function PaymentSheet({ visible, amountCents, isPaying, error, onPay, onDismiss }: PaymentSheetProps) {
   const [card, setCard] = useState<string>(testCards[0].token);
@@ -44,7 +49,13 @@ export function PaymentSheet({ visible, amountCents, isPaying, error, onPay, onD
         <Tag tone="warning" label="Test mode" />
         <QuietText>No real money moves.</QuietText>
       </View>
-      <Choices label="Card" layout="rows" options={showsAll ? CARDS : CARDS.slice(0, 2)} value={card} onChange={setCard} />
+      <Choices
+        label="Card"
+        layout="rows"
+        options={showsAll ? CARDS : CARDS.slice(0, 2)}
+        value={card}
+        onChange={setCard}
+      />
       {!showsAll && <Pill mode="text" label="More test cards" onPress={() => setShowsAll(true)} />}
     </Sheet>
   );

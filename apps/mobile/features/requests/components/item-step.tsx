@@ -18,11 +18,29 @@ export function ItemStep({ form: { control } }: { form: RequestForm }) {
     <>
       <TextField control={control} name="itemTitle" label="Title" placeholder="What are you sending?" />
       <ChoiceField control={control} name="sizeClass" label="Size" layout="rows" options={SIZES} />
-      <TextField control={control} name="weightKg" label="Weight" suffix="kg" inputMode="decimal" hint={`Up to ${MAX_WEIGHT_KG} kg. A guess will do.`} />
-      <Field label="Photos (optional)" hint={`Up to ${MAX_ITEM_PHOTOS}. Any Traveler can see them, so keep addresses out of view.`} error={photos.fieldState.error?.message}>
+      <TextField
+        control={control}
+        name="weightKg"
+        label="Weight"
+        suffix="kg"
+        inputMode="decimal"
+        hint={`Up to ${MAX_WEIGHT_KG} kg. A guess will do.`}
+      />
+      <Field
+        label="Photos (optional)"
+        hint={`Up to ${MAX_ITEM_PHOTOS}. Any Traveler can see them, so keep addresses out of view.`}
+        error={photos.fieldState.error?.message}
+      >
         <PhotoInput urls={photos.field.value} onChange={photos.field.onChange} max={MAX_ITEM_PHOTOS} />
       </Field>
-      <TextField control={control} name="note" label="Note (optional)" multiline placeholder="Gate code, floor, who to ask for" hint="Only the Traveler who accepts can read it." />
+      <TextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        multiline
+        placeholder="Gate code, floor, who to ask for"
+        hint="Only the Traveler who accepts can read it."
+      />
     </>
   );
 }

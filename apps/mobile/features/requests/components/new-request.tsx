@@ -24,7 +24,9 @@ export function NewRequest({ route }: ScreenProps<"NewRequest">) {
   const query = useStartingPoint(origin);
   return (
     <QueryView query={query}>
-      {(start) => ("paidId" in start ? <AlreadyPaid id={start.paidId} /> : <RequestSteps origin={origin} start={start} />)}
+      {(start) =>
+        "paidId" in start ? <AlreadyPaid id={start.paidId} /> : <RequestSteps origin={origin} start={start} />
+      }
     </QueryView>
   );
 }

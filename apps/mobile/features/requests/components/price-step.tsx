@@ -31,9 +31,20 @@ export function PriceStep({ form }: { form: RequestForm }) {
         <AmountRow strong label="Suggested fee" cents={quote.totalCents} />
       </Card>
       <Field label="Your fee" hint={hint} error={fieldState.error?.message}>
-        <Input aria-label="Your fee" prefix="$" inputMode="decimal" selectTextOnFocus value={typed} onChangeText={field.onChange} invalid={fieldState.invalid} style={styles.fee} />
+        <Input
+          aria-label="Your fee"
+          prefix="$"
+          inputMode="decimal"
+          selectTextOnFocus
+          value={typed}
+          onChangeText={field.onChange}
+          invalid={fieldState.invalid}
+          style={styles.fee}
+        />
       </Field>
-      {feeCents !== quote.totalCents && <Pill mode="text" label="Use the suggested fee" onPress={() => field.onChange(null)} />}
+      {feeCents !== quote.totalCents && (
+        <Pill mode="text" label="Use the suggested fee" onPress={() => field.onChange(null)} />
+      )}
     </>
   );
 }

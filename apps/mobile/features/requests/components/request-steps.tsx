@@ -29,7 +29,9 @@ export function RequestSteps({ origin, start }: { origin: Origin; start: Unfinis
 
   useLayoutEffect(() => {
     const onPress = () => discard(request.origin, navigation.goBack);
-    navigation.setOptions({ headerRight: () => <HeaderButton icon="trash-can-outline" label="Discard request" onPress={onPress} /> });
+    navigation.setOptions({
+      headerRight: () => <HeaderButton icon="trash-can-outline" label="Discard request" onPress={onPress} />,
+    });
   }, [navigation, discard, request]);
 
   const top = <StepProgress step={step} />;

@@ -31,7 +31,11 @@ function NoShipments({ group }: { group: DeliveryGroup }) {
   return (
     <QueryView query={useShipments()} skeleton={null}>
       {({ pages }) => (
-        <EmptyState icon="package-variant-closed" action={action} {...(pages[0]?.items.length ? EMPTY[group] : FIRST_TIME)} />
+        <EmptyState
+          icon="package-variant-closed"
+          action={action}
+          {...(pages[0]?.items.length ? EMPTY[group] : FIRST_TIME)}
+        />
       )}
     </QueryView>
   );

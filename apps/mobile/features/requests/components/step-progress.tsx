@@ -12,7 +12,10 @@ export function StepProgress({ step }: { step: number }) {
     <View style={styles.progress}>
       <View style={styles.bars}>
         {STEPS.map(({ title }, position) => (
-          <View key={title} style={[styles.bar, { backgroundColor: position <= step ? colors.primary : colors.surfaceVariant }]} />
+          <View
+            key={title}
+            style={[styles.bar, { backgroundColor: position <= step ? colors.primary : colors.surfaceVariant }]}
+          />
         ))}
       </View>
       <View aria-live="polite" style={styles.words}>

@@ -32,7 +32,11 @@ export function TimeStep({ form }: { form: RequestForm }) {
     <>
       <ChoiceField control={control} name="ready" label="Ready for pickup" options={READY} />
       {values.ready === "later" && <DateTimeField control={control} name="readyAt" label="Ready by" />}
-      <Field label="Deliver within" hint="A wider window reaches more Travelers." error={isCustom ? undefined : errors.deliverBy?.message}>
+      <Field
+        label="Deliver within"
+        hint="A wider window reaches more Travelers."
+        error={isCustom ? undefined : errors.deliverBy?.message}
+      >
         <Choices label="Deliver within" options={WITHIN} value={values.within} onChange={chooseWithin} />
       </Field>
       {isCustom && <DateTimeField control={control} name="deliverBy" label="Deliver by" />}
