@@ -1,0 +1,12 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { discardDraft } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+import { queryClient } from "@/lib/react-query";
+
+export const useDiscardDraft = (id: string) =>
+  useMutation({
+    mutationFn: () => call(discardDraft, { params: { id } }),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ["deliveries", "list"] }),
+  });

@@ -1,0 +1,32 @@
+import { useEffect } from "react";
+
+import { useQuery } from "@tanstack/react-query";
+
+import { type Delivery, SECOND, getProgress } from "@tagalong/contract";
+
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+import { queryClient } from "@/lib/react-query";
+
+import { isUnderWay } from "../stages";
+import { deliveryKey } from "./get-delivery";
+
+export function useProgress(delivery: Delivery) {
+  const { id, state } = delivery;
+  const enabled = isUnderWay(delivery);
+  const { data, dataUpdatedAt } = useQuery({
+    queryKey: ["deliveries", "progress", id],
+    queryFn: ({ signal }) => call(getProgress, { params: { id }, signal }),
+    enabled,
+    ...useWhileFocused(5 * SECOND),
+  });
+
+  const hasMoved = enabled && data !== undefined && data.state !== state;
+  useEffect(() => {
+    if (hasMoved) void queryClient.invalidateQueries({ queryKey: deliveryKey(id) }, { cancelRefetch: false });
+  }, [hasMoved, id, dataUpdatedAt]);
+
+  return enabled && data ? { ...data, receivedAt: dataUpdatedAt } : undefined;
+}
+
+export type LiveProgress = NonNullable<ReturnType<typeof useProgress>>;

@@ -1,0 +1,33 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { SECOND, handOverDelivery } from "@tagalong/contract";
+
+import { flushPings } from "@/features/tracking";
+import { uploadJpeg } from "@/hooks/use-photo-upload";
+import { call, hasCode } from "@/lib/api";
+import { feelRefusal, feelSuccess } from "@/lib/haptics";
+import type { Jpeg } from "@/lib/image-manipulator";
+
+import { changesDelivery } from "./get-delivery";
+
+// The trail should be whole when the trip ends, but nobody waits at a door for it: late pings are taken too.
+const FLUSH_PATIENCE_MS = 2 * SECOND;
+
+const flushBriefly = () =>
+  new Promise<void>((resolve) => {
+    const timer = setTimeout(resolve, FLUSH_PATIENCE_MS);
+    flushPings().then(() => resolve(clearTimeout(timer)), resolve);
+  });
+
+export const useHandOver = (id: string) =>
+  useMutation({
+    async mutationFn({ code, photo }: { code: string; photo: Jpeg }) {
+      const [photoUrl] = await Promise.all([uploadJpeg(photo), flushBriefly()]);
+      const delivery = await call(handOverDelivery, { params: { id }, body: { code, photoUrl } });
+      feelSuccess();
+      return delivery;
+    },
+    ...changesDelivery,
+    onError: (error) => hasCode(error, "wrong_code", "code_locked") && feelRefusal(),
+    meta: { inlineErrors: true },
+  });

@@ -1,0 +1,42 @@
+import { useEffect } from "react";
+
+import { useQuery } from "@tanstack/react-query";
+
+import { type Delivery, MAX_PAGE_SIZE, type Point, listPings } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+import { queryClient } from "@/lib/react-query";
+
+interface Trail {
+  points: Point[];
+  /** Where the last page starts. It alone is read again, since pings arrive in order. */
+  lastPage: { cursor?: string; start: number };
+}
+
+const trailKey = (id: string) => ["trail", id];
+
+async function extendTrail(id: string, known: Trail | undefined, signal: AbortSignal): Promise<Trail> {
+  let lastPage = known?.lastPage ?? { start: 0 };
+  const points = known?.points.slice(0, lastPage.start) ?? [];
+  for (;;) {
+    const query = { cursor: lastPage.cursor, limit: MAX_PAGE_SIZE };
+    const { items, nextCursor } = await call(listPings, { params: { id }, query, signal });
+    points.push(...items.map(({ lat, lng }) => ({ lat, lng })));
+    if (!nextCursor) return { points, lastPage };
+    lastPage = { cursor: nextCursor, start: points.length };
+  }
+}
+
+/** The way travelled so far, read on whenever there is a newer ping. */
+export function useTrail({ id, pickupPhotoUrl }: Delivery, newestPingAt: string | undefined): Point[] {
+  const { data } = useQuery({
+    queryKey: trailKey(id),
+    queryFn: ({ signal }) => extendTrail(id, queryClient.getQueryData(trailKey(id)), signal),
+    enabled: pickupPhotoUrl !== null,
+    meta: { persist: false },
+  });
+  useEffect(() => {
+    void queryClient.invalidateQueries({ queryKey: trailKey(id) }, { cancelRefetch: false });
+  }, [id, newestPingAt]);
+  return data?.points ?? [];
+}

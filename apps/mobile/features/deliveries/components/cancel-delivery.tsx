@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { type DeliveryDetail, formatCents } from "@tagalong/contract";
+
+import { Pill } from "@/components/ui";
+import { hasCode } from "@/lib/api";
+import { confirm } from "@/lib/confirm";
+import { toast } from "@/lib/toast";
+
+import { useCancelDelivery } from "../api/cancel-delivery";
+import { fetchDelivery } from "../api/get-delivery";
+
+type Terms = NonNullable<DeliveryDetail["cancelTerms"]>;
+
+const costOf = ({ penaltyCents, refundCents }: Terms) =>
+  penaltyCents === 0
+    ? `Cancelling is free. You get the whole ${formatCents(refundCents)} back.`
+    : `A Traveler has accepted, so cancelling costs ${formatCents(penaltyCents)}. You get ${formatCents(refundCents)} back.`;
+
+/** The Shipper's cancel. It never costs more than was shown: if the cost has changed, it asks again. */
+export function CancelDelivery({ id, terms }: { id: string; terms: Terms }) {
+  const cancel = useCancelDelivery(id);
+
+  async function ask(title: string, shown: Terms): Promise<void> {
+    const question = { title, message: costOf(shown), confirmLabel: "Cancel delivery", cancelLabel: "Keep it" };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    try {
+      await cancel.mutateAsync(shown.penaltyCents);
+    } catch (error) {
+      const changed = hasCode(error, "penalty_changed") && (await fetchDelivery(id)).cancelTerms;
+      if (!changed) throw error;
+      await ask("The cost has changed", changed);
+    }
+  }
+
+  const start = () => ask("Cancel this delivery?", terms).catch(toast.error);
+  return <Pill destructive mode="text" label="Cancel delivery" busy={cancel.isPending} onPress={start} />;
+}
+
+/** The Traveler's cancel, after which the job is open to others. */
+export function GiveJobBack({ id }: { id: string }) {
+  const navigation = useNavigation();
+  const cancel = useCancelDelivery(id);
+
+  async function ask(): Promise<void> {
+    const message = "It costs nothing. The job goes back to other Travelers, and you lose its addresses and chat.";
+    const question = { title: "Cancel this job?", message, confirmLabel: "Cancel job", cancelLabel: "Keep it" };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await cancel.mutateAsync(undefined);
+    toast.info("The job is open to other Travelers again");
+    navigation.navigate("Tabs", { screen: "MyJobs" }, { pop: true });
+  }
+
+  return (
+    <Pill destructive mode="text" label="Cancel job" busy={cancel.isPending} onPress={() => ask().catch(toast.error)} />
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+
+import { useNavigation } from "@react-navigation/native";
+
+import type { DeliveryAction, DeliveryDetail } from "@tagalong/contract";
+
+import { ActionBar } from "@/components/screens";
+import { Pill } from "@/components/ui";
+
+import { isCodeLocked } from "../stages";
+import { CancelDelivery, GiveJobBack } from "./cancel-delivery";
+import { DiscardDraft } from "./discard-draft";
+import { HandOver } from "./hand-over";
+import { PickUp } from "./pick-up";
+import { ReportProblem } from "./report-problem";
+import { TextRecipient } from "./text-recipient";
+
+const MAIN: DeliveryAction[] = ["pickup", "deliver", "edit", "review", "share", "sendAgain"];
+const BESIDE: DeliveryAction[] = ["discard", "chat"];
+const BELOW: DeliveryAction[] = ["sendAgain", "cancel", "report"];
+
+/** Of the actions that the server offers: the next step, one beside it in the bar, and the rest below the details. */
+function arrange(delivery: DeliveryDetail) {
+  const offered = (actions: DeliveryAction[]) => actions.filter((action) => delivery.actions.includes(action));
+  const isStuck = isCodeLocked(delivery) && delivery.viewerRole === "traveler";
+  const [main] = offered(isStuck ? ["report"] : MAIN);
+  return { main, beside: offered(BESIDE)[0], below: offered(BELOW).filter((action) => action !== main) };
+}
+
+interface ActionProps {
+  delivery: DeliveryDetail;
+  action: DeliveryAction;
+  isMain?: boolean;
+}
+
+function Action({ delivery, action, isMain }: ActionProps) {
+  const { navigate } = useNavigation();
+  const { id, cancelTerms, viewerRole } = delivery;
+  const buttons: Partial<Record<DeliveryAction, ReactElement>> = {
+    pickup: <PickUp delivery={delivery} />,
+    deliver: <HandOver delivery={delivery} />,
+    share: <TextRecipient delivery={delivery} />,
+    report: <ReportProblem delivery={delivery} isMain={isMain} />,
+    cancel: cancelTerms ? <CancelDelivery id={id} terms={cancelTerms} /> : <GiveJobBack id={id} />,
+    discard: <DiscardDraft id={id} />,
+    edit: <Pill label="Continue" onPress={() => navigate("NewRequest", { draftId: id })} />,
+    review: <Pill label="Write a review" onPress={() => navigate("Review", { deliveryId: id })} />,
+    sendAgain: (
+      <Pill
+        mode={isMain ? "filled" : "tonal"}
+        label="Send again"
+        onPress={() => navigate("NewRequest", { fromDeliveryId: id })}
+      />
+    ),
+    chat: (
+      <Pill
+        mode="outlined"
+        large={viewerRole === "traveler" && delivery.state !== "delivered"}
+        icon="message-text-outline"
+        label="Chat"
+        onPress={() => navigate("Chat", { deliveryId: id })}
+      />
+    ),
+  };
+  return buttons[action];
+}
+
+export function NextStepBar({ delivery }: { delivery: DeliveryDetail }) {
+  const { main, beside } = arrange(delivery);
+  if (!main && !beside) return null;
+  return (
+    <ActionBar>
+      {beside && <Action delivery={delivery} action={beside} />}
+      {main && <Action delivery={delivery} action={main} isMain />}
+    </ActionBar>
+  );
+}
+
+export const OtherActions = ({ delivery }: { delivery: DeliveryDetail }) =>
+  arrange(delivery).below.map((action) => <Action key={action} delivery={delivery} action={action} />);

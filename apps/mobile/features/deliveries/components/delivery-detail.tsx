@@ -1,0 +1,83 @@
+import { useEffect } from "react";
+
+import { StackActions, useIsFocused, useNavigation } from "@react-navigation/native";
+
+import { type DeliveryDetail as Detail, messages } from "@tagalong/contract";
+
+import { QueryView, ScrollScreen } from "@/components/screens";
+import { IconLine, Notice, PersonRow } from "@/components/ui";
+import { LocationWarning } from "@/features/tracking";
+import type { ScreenProps } from "@/lib/navigation";
+
+import { useDelivery } from "../api/get-delivery";
+import { useProgress } from "../api/get-progress";
+import { useReviewPrompt } from "../hooks/use-review-prompt";
+import { DetailSkeleton } from "../skeleton/detail-skeleton";
+import { isCodeLocked, nextStopOf } from "../stages";
+import { NextStepBar, OtherActions } from "./delivery-actions";
+import { DisputeCard } from "./dispute-card";
+import { HandoverCode } from "./handover-code";
+import { ItemCard } from "./item-card";
+import { LiveMap } from "./live-map";
+import { PretendDrive } from "./pretend-drive";
+import { Status } from "./status";
+import { StopCard } from "./stop-card";
+import { Timeline } from "./timeline";
+
+function PartyView({ delivery, onRefresh }: { delivery: Detail; onRefresh: () => Promise<unknown> }) {
+  const progress = useProgress(delivery);
+  useReviewPrompt(delivery);
+  const isShipper = delivery.viewerRole === "shipper";
+  const otherParty = isShipper ? delivery.traveler : delivery.shipper;
+  const stop = nextStopOf(delivery);
+
+  return (
+    <ScrollScreen
+      top={<LiveMap delivery={delivery} progress={progress} />}
+      footer={<NextStepBar delivery={delivery} />}
+      onRefresh={onRefresh}
+    >
+      {stop && <LocationWarning />}
+      {isCodeLocked(delivery) && <Notice tone="error">{messages.codeLocked}</Notice>}
+      <Status delivery={delivery} progress={progress} />
+      <DisputeCard delivery={delivery} />
+      {stop && (
+        <StopCard
+          kind={stop}
+          place={delivery[stop]}
+          caption={stop === "pickup" ? "Pickup" : "Drop-off"}
+          buttons={<PretendDrive delivery={delivery} to={stop} />}
+        >
+          {delivery.note ? <IconLine icon="note-text-outline">{delivery.note}</IconLine> : null}
+        </StopCard>
+      )}
+      {otherParty && <PersonRow person={otherParty} caption={isShipper ? "Your Traveler" : "Shipper"} />}
+      {delivery.handoverCode && delivery.actions.includes("share") && <HandoverCode code={delivery.handoverCode} />}
+      <ItemCard delivery={delivery} />
+      <Timeline delivery={delivery} />
+      <OtherActions delivery={delivery} />
+    </ScrollScreen>
+  );
+}
+
+export function DeliveryDetail({ route: { params } }: ScreenProps<"DeliveryDetail">) {
+  const navigation = useNavigation();
+  const query = useDelivery(params.id);
+
+  const isJob = useIsFocused() && query.isSuccess && !query.isFetching && query.data.viewerRole === "visitor";
+  useEffect(() => {
+    if (isJob) navigation.dispatch(StackActions.replace("JobDetail", { id: params.id }));
+  }, [isJob, navigation, params.id]);
+
+  return (
+    <QueryView query={query} skeleton={<DetailSkeleton />}>
+      {(delivery) =>
+        delivery.viewerRole === "visitor" ? (
+          <DetailSkeleton />
+        ) : (
+          <PartyView key={delivery.id} delivery={delivery} onRefresh={query.refetch} />
+        )
+      }
+    </QueryView>
+  );
+}

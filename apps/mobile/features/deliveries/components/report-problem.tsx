@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+
+import { zodResolver } from "@hookform/resolvers/zod";
+
+import { type DeliveryDetail, problemReportInput } from "@tagalong/contract";
+
+import { ActionBar } from "@/components/screens";
+import { FormError, Pill, QuietText, Sheet, TextField } from "@/components/ui";
+import { showServerError } from "@/lib/forms";
+
+import { useReportProblem } from "../api/report-problem";
+
+export function ReportProblem({ delivery, isMain }: { delivery: DeliveryDetail; isMain?: boolean }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const form = useForm({ resolver: zodResolver(problemReportInput), defaultValues: { reason: "" } });
+  const report = useReportProblem(delivery.id);
+  const close = () => setIsOpen(false);
+  const send = form.handleSubmit((body) => report.mutate(body, { onError: (error) => showServerError(form, error) }));
+
+  const footer = (
+    <ActionBar>
+      <Pill mode="outlined" label="Not now" onPress={close} />
+      <Pill destructive label="Send report" busy={report.isPending} onPress={send} />
+    </ActionBar>
+  );
+  return (
+    <>
+      <Pill
+        destructive
+        large={isMain}
+        mode={isMain ? "filled" : "text"}
+        label="Report problem"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet visible={isOpen} title="Report problem" onDismiss={close} footer={footer}>
+        <QuietText>
+          This hands the delivery to support, and cannot be undone. Tracking stops and the money is held until they
+          decide. For a delay or a question, use the chat.
+        </QuietText>
+        <TextField control={form.control} name="reason" label="What went wrong?" multiline />
+        <FormError control={form.control} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { type DeliveryDetail, lastSeenLabel } from "@tagalong/contract";
+
+import { QuietText, StateChip, Tag } from "@/components/ui";
+import { formatTime } from "@/lib/dayjs";
+import { space, useAppTheme } from "@/lib/theme";
+
+import type { LiveProgress } from "../api/get-progress";
+import { useNow } from "../hooks/use-now";
+import { USUAL_COURSE, summarize } from "../stages";
+
+/** A stale position gives no arrival time, which would only mislead. */
+function Arrival({ progress: { position, eta, receivedAt } }: { progress: LiveProgress }) {
+  const { colors } = useAppTheme();
+  const sinceReceived = Math.max(0, useNow() - receivedAt);
+  const lastSeen = position && lastSeenLabel(position.ageMs + sinceReceived);
+
+  if (!position) return <Tag icon="crosshairs-question" label="Waiting for the first position" />;
+  if (lastSeen) return <Tag tone="warning" icon="map-marker-question-outline" label={lastSeen} />;
+  if (!eta) return null;
+  return (
+    <Text variant="titleMedium" style={{ color: colors.primary }}>
+      {eta.minutes <= 1 ? "Arriving now" : `Arrives ${formatTime(eta.arrivesAt)} · ${Math.round(eta.minutes)} min`}
+      {eta.isEstimate && " (rough estimate)"}
+    </Text>
+  );
+}
+
+function StageBar({ reached }: { reached: number }) {
+  const { colors } = useAppTheme();
+  const done = reached === USUAL_COURSE.length - 1 ? colors.success : colors.primary;
+  return (
+    <View style={styles.bar}>
+      {USUAL_COURSE.map((state, stage) => (
+        <View key={state} style={[styles.stage, { backgroundColor: stage <= reached ? done : colors.surfaceVariant }]} />
+      ))}
+    </View>
+  );
+}
+
+export function Status({ delivery, progress }: { delivery: DeliveryDetail; progress?: LiveProgress }) {
+  const { headline, detail } = summarize(delivery);
+  const reached = USUAL_COURSE.indexOf(delivery.state);
+  return (
+    <View style={styles.status}>
+      <View style={styles.head}>
+        <Text variant="titleLarge" role="heading" aria-live="polite" style={styles.headline}>
+          {headline}
+        </Text>
+        <StateChip state={delivery.state} />
+      </View>
+      {progress && <Arrival progress={progress} />}
+      <QuietText>{detail}</QuietText>
+      {reached >= 0 && <StageBar reached={reached} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { gap: space.xs },
+  head: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", columnGap: space.gap },
+  headline: { flexGrow: 1, flexShrink: 1, flexBasis: 170, fontWeight: "700" },
+  bar: { flexDirection: "row", gap: space.xs, marginTop: space.gap },
+  stage: { flex: 1, height: 5, borderRadius: 3 },
+});

@@ -1,0 +1,53 @@
+import { useWindowDimensions } from "react-native";
+
+import { type Delivery, type Point, type Progress, decodeLine } from "@tagalong/contract";
+
+import { MapCanvas, type MapCanvasProps, type MapPin } from "@/components/map";
+import { useRoadRoute } from "@/features/places";
+
+/** Large text gets the room that the map gives up. */
+export function useMapHeight(): number {
+  const { height, fontScale } = useWindowDimensions();
+  return Math.max(190, Math.min(340, (height * 0.32) / fontScale));
+}
+
+interface TripMapProps {
+  delivery: Delivery;
+  traveler?: Point | null;
+  trail?: Point[];
+  eta?: Progress["eta"];
+}
+
+/** The whole road from pickup to drop-off; under way, the trail behind the Traveler and the road ahead. */
+export function TripMap({ delivery: { id, state, pickup, dropoff }, traveler, trail = [], eta }: TripMapProps) {
+  const road = useRoadRoute(pickup, dropoff);
+  const isTravelled = trail.length > 1;
+  const polyline = eta ? eta.polyline : road.data?.polyline;
+  const way = polyline ? decodeLine(polyline) : [(eta && traveler) || pickup, dropoff];
+
+  const lines: NonNullable<MapCanvasProps["lines"]>[number][] = [];
+  if (isTravelled) lines.push({ id: "trail", points: trail, tone: "trail" });
+  if (eta || (!isTravelled && !road.isLoading)) {
+    lines.push({ id: "way", points: way, tone: polyline ? "route" : "estimate" });
+  }
+
+  const pins: MapPin[] = [
+    { id: "pickup", kind: "pickup", point: pickup, label: `Pickup: ${pickup.label}` },
+    { id: "dropoff", kind: "dropoff", point: dropoff, label: `Drop-off: ${dropoff.label}` },
+  ];
+  if (traveler) pins.push({ id: "traveler", kind: "traveler", point: traveler, label: "The Traveler" });
+
+  const fit = [...pins.map(({ point }) => point), ...lines.flatMap(({ points }) => points)];
+  // The view stays as it was panned, and moves only for a new stage or a Traveler a few kilometres further on.
+  const reach = traveler && [traveler.lat, traveler.lng].map((degrees) => Math.round(degrees * 30));
+  return (
+    <MapCanvas
+      label="Map of the trip"
+      pins={pins}
+      lines={lines}
+      fit={fit}
+      fitKey={[id, state, reach, Boolean(polyline), isTravelled].join()}
+      style={{ height: useMapHeight() }}
+    />
+  );
+}

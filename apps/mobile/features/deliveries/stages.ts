@@ -1,0 +1,70 @@
+import {
+  CARRYING_STATES,
+  type Delivery,
+  type DeliveryDetail,
+  type DeliveryState,
+  type StopKind,
+  formatCents,
+} from "@tagalong/contract";
+
+import { formatDateTime } from "@/lib/dayjs";
+
+export const isUnderWay = ({ state }: Delivery): boolean => CARRYING_STATES.includes(state);
+
+/** Where the viewer has to go next, if they are its Traveler. */
+export function nextStopOf(delivery: Delivery): StopKind | undefined {
+  if (delivery.viewerRole !== "traveler") return undefined;
+  return delivery.state === "accepted" ? "pickup" : isUnderWay(delivery) ? "dropoff" : undefined;
+}
+
+export const isCodeLocked = (delivery: DeliveryDetail): boolean =>
+  isUnderWay(delivery) && delivery.codeAttemptsLeft === 0;
+
+/** The states of a delivery that goes well. */
+export const USUAL_COURSE: readonly DeliveryState[] = ["open", "accepted", "picked_up", "in_transit", "delivered"];
+
+interface Summary {
+  headline: string;
+  detail: string;
+}
+
+/** What is going on, in the viewer's terms. */
+export function summarize(delivery: DeliveryDetail): Summary {
+  const isShipper = delivery.viewerRole === "shipper";
+  const traveler = delivery.traveler?.displayName ?? "The Traveler";
+  const due = `Deliver by: ${formatDateTime(delivery.deliverBy)}`;
+  const endedAt = formatDateTime(delivery.timeline.at(-1)?.at ?? delivery.updatedAt);
+
+  switch (delivery.state) {
+    case "draft":
+      return { headline: "Not posted yet", detail: "Travelers will see it once you have paid." };
+    case "open":
+      return { headline: "Looking for a Traveler", detail: "Your card is charged only when the item is delivered." };
+    case "accepted":
+      return {
+        headline: isShipper ? `${traveler} will pick it up` : "Head to the pickup",
+        detail: `Ready from: ${formatDateTime(delivery.readyAt)}`,
+      };
+    case "picked_up":
+      return { headline: isShipper ? `${traveler} has your item` : "Head to the drop-off", detail: due };
+    case "in_transit":
+      return { headline: isShipper ? `${traveler} is on the way` : "Head to the drop-off", detail: due };
+    case "delivered":
+      return {
+        headline: isShipper || delivery.dispute ? "Handed over" : `You earned ${formatCents(delivery.earningCents)}`,
+        detail: endedAt,
+      };
+    case "cancelled":
+      return {
+        headline: delivery.timeline.at(-1)?.by === "shipper" && !isShipper ? "The Shipper cancelled" : "Called off",
+        detail: endedAt,
+      };
+    case "expired":
+      return { headline: "Not picked up in time", detail: "Nobody is charged for this delivery." };
+    case "disputed":
+      return {
+        headline: "Support is looking into it",
+        detail: "Tracking has stopped, and the money is on hold until there is a decision.",
+      };
+  }
+}

@@ -1,0 +1,15 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { acceptDelivery } from "@tagalong/contract";
+
+import { changesDelivery } from "@/features/deliveries";
+import { call, hasCode } from "@/lib/api";
+import { toast } from "@/lib/toast";
+
+export const useAcceptJob = (id: string) =>
+  useMutation({
+    mutationFn: () => call(acceptDelivery, { params: { id } }),
+    ...changesDelivery,
+    onError: (error) => hasCode(error, "job_gone") || toast.error(error),
+    meta: { inlineErrors: true },
+  });

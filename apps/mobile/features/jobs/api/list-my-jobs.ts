@@ -1,0 +1,15 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+
+import { type DeliveryGroup, SECOND, listDeliveries } from "@tagalong/contract";
+
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+import { pagedQuery } from "@/lib/react-query";
+
+export const useMyJobs = (group: DeliveryGroup) =>
+  useInfiniteQuery({
+    ...pagedQuery(["deliveries", "list", "traveler", group], (cursor, signal) =>
+      call(listDeliveries, { query: { role: "traveler", group, cursor }, signal }),
+    ),
+    ...useWhileFocused(group === "active" && 30 * SECOND),
+  });

@@ -1,0 +1,85 @@
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { StackActions, useIsFocused, useNavigation } from "@react-navigation/native";
+
+import { type Delivery, formatCents, messages } from "@tagalong/contract";
+
+import { ActionBar, EmptyState, QueryView, ScrollScreen } from "@/components/screens";
+import { IconLine, PersonRow, Pill, QuietText } from "@/components/ui";
+import { DetailSkeleton, ItemCard, TripMap, useDelivery } from "@/features/deliveries";
+import { useRoadRoute } from "@/features/places";
+import { hasCode, isRefusal } from "@/lib/api";
+import type { ScreenProps } from "@/lib/navigation";
+import { space, useAppTheme } from "@/lib/theme";
+
+import { useAcceptJob } from "../api/accept-job";
+import { useAcceptGate } from "../hooks/use-accept-gate";
+
+function Offer({ job }: { job: Delivery }) {
+  const { colors } = useAppTheme();
+  const road = useRoadRoute(job.pickup, job.dropoff).data;
+  const done = job.shipper.completedCount;
+  return (
+    <>
+      <View style={styles.pay}>
+        <Text variant="headlineMedium" role="heading" style={[styles.earning, { color: colors.primary }]}>
+          Earn {formatCents(job.earningCents)}
+        </Text>
+        <QuietText>
+          Your share of the {formatCents(job.feeCents)} fee
+          {road && ` · about ${Math.max(1, Math.round(road.durationMin))} min by road`}
+        </QuietText>
+      </View>
+      <ItemCard delivery={job} />
+      <PersonRow person={job.shipper} caption={done > 0 ? `Shipper · ${done} completed` : "Shipper"} />
+      <IconLine icon="shield-lock-outline">
+        The Shipper’s card is already authorized. You see the exact addresses once you accept.
+      </IconLine>
+    </>
+  );
+}
+
+export function JobDetail({ route: { params } }: ScreenProps<"JobDetail">) {
+  const navigation = useNavigation();
+  const query = useDelivery(params.id);
+  const accept = useAcceptJob(params.id);
+  const gate = useAcceptGate();
+
+  const isOwn = useIsFocused() && query.isSuccess && query.data.viewerRole !== "visitor";
+  useEffect(() => {
+    if (isOwn) navigation.dispatch(StackActions.replace("DeliveryDetail", { id: params.id }));
+  }, [isOwn, navigation, params.id]);
+
+  const isLapsed = query.data?.viewerRole === "visitor" && !query.data.actions.includes("accept");
+  if (hasCode(accept.error, "job_gone") || (isRefusal(query.error) && query.error.status === 404)) {
+    const action = {
+      label: "Find another job",
+      onPress: () => navigation.goBack(),
+    };
+    const message = "Another Traveler took it, or it was withdrawn.";
+    return <EmptyState icon="package-variant-closed-remove" title={messages.jobGone} message={message} action={action} />;
+  }
+
+  const footer = !isLapsed && (
+    <ActionBar>
+      <Pill large label="Accept" busy={accept.isPending} onPress={() => gate.run(() => accept.mutate())} />
+    </ActionBar>
+  );
+  return (
+    <QueryView query={query} skeleton={<DetailSkeleton />}>
+      {(job) => (
+        <ScrollScreen top={<TripMap delivery={job} />} footer={footer} onRefresh={query.refetch}>
+          <Offer job={job} />
+          {gate.sheets}
+        </ScrollScreen>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pay: { gap: space.xs },
+  earning: { fontWeight: "700" },
+});

@@ -1,0 +1,11 @@
+import { CARRYING_STATES, MAX_PAGE_SIZE, listDeliveries } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+/** The ids of the Deliveries that the server says this account is carrying. */
+export async function listCarried(cursor?: string): Promise<string[]> {
+  const query = { role: "traveler", group: "active", limit: MAX_PAGE_SIZE, cursor } as const;
+  const { items, nextCursor } = await call(listDeliveries, { query });
+  const ids = items.filter(({ state }) => CARRYING_STATES.includes(state)).map(({ id }) => id);
+  return nextCursor ? [...ids, ...(await listCarried(nextCursor))] : ids;
+}

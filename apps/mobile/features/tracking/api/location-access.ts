@@ -1,0 +1,23 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+
+import { SECOND } from "@tagalong/contract";
+
+import { locationAccess, requestLocationAccess } from "@/lib/background-location";
+import { queryClient } from "@/lib/react-query";
+
+const queryKey = ["location-access"];
+
+/** Asked again and again, as neither a phone nor every browser says when it changes. */
+export const useLocationAccess = (enabled = true) =>
+  useQuery({
+    queryKey,
+    queryFn: locationAccess,
+    enabled,
+    networkMode: "always",
+    refetchInterval: 3 * SECOND,
+    gcTime: 0,
+    meta: { persist: false },
+  }).data;
+
+export const useRequestLocationAccess = () =>
+  useMutation({ mutationFn: requestLocationAccess, onSuccess: (access) => queryClient.setQueryData(queryKey, access) });

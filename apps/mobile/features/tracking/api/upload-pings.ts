@@ -1,0 +1,20 @@
+import { CARRYING_STATES, uploadPings } from "@tagalong/contract";
+
+import { call, isRefusal } from "@/lib/api";
+
+import { closeTrip, dropTrip, markSent, nextBatch } from "../ping-queue";
+
+const TRIP_OVER = [404, 409];
+
+/** Sends a trip's queue, oldest first. It stops at the first failure, and the rest waits for the next try. */
+export async function uploadQueue(deliveryId: string): Promise<void> {
+  try {
+    for (let batch = await nextBatch(deliveryId); batch; batch = await nextBatch(deliveryId)) {
+      const { state } = await call(uploadPings, { params: { id: deliveryId }, body: batch.pings });
+      await markSent(deliveryId, batch);
+      if (!CARRYING_STATES.includes(state)) await closeTrip(deliveryId);
+    }
+  } catch (error) {
+    if (isRefusal(error) && TRIP_OVER.includes(error.status)) await dropTrip(deliveryId);
+  }
+}

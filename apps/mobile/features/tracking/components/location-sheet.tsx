@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent } from "react";
+
+import { messages } from "@tagalong/contract";
+
+import { ActionBar } from "@/components/screens";
+import { IconLine, Notice, Pill, QuietText, Sheet } from "@/components/ui";
+import { useCanPretend } from "@/features/places";
+import { useMapInfo } from "@/hooks/use-map-info";
+import { locationAccess, locationWording, openLocationSettings } from "@/lib/background-location";
+import { standAt } from "@/lib/pretend-position";
+
+import { useLocationAccess, useRequestLocationAccess } from "../api/location-access";
+import { BATTERY_NOTICE } from "../wording";
+
+export const mayCarry = async (): Promise<boolean> => (await locationAccess()) === "granted";
+
+interface LocationSheetProps {
+  onGranted: () => void;
+  onDismiss: () => void;
+}
+
+/** Says why, and what it costs, before the system asks. Mount it to show it. */
+export function LocationSheet({ onGranted, onDismiss }: LocationSheetProps) {
+  const access = useLocationAccess();
+  const request = useRequestLocationAccess();
+  const townCenter = useMapInfo().data?.center;
+  const canPretend = useCanPretend();
+
+  // Also when it is granted in Settings, and the person comes back.
+  const finish = useEffectEvent(onGranted);
+  useEffect(() => {
+    if (access === "granted") finish();
+  }, [access]);
+
+  const isRefused = access === "denied" || access === "switched-off" || (request.isSuccess && access !== "granted");
+  const ask = () => request.mutate();
+  const footer = (
+    <ActionBar>
+      <Pill mode="outlined" label="Not now" onPress={onDismiss} />
+      {isRefused && request.isSuccess && openLocationSettings ? (
+        <Pill label="Open Settings" onPress={openLocationSettings} />
+      ) : (
+        <Pill label={isRefused ? "Try again" : "Continue"} busy={request.isPending} onPress={ask} />
+      )}
+    </ActionBar>
+  );
+
+  return (
+    <Sheet visible title="Share your location" onDismiss={onDismiss} footer={footer}>
+      {isRefused && (
+        <>
+          <Notice tone="error" icon="map-marker-off-outline">
+            {messages.locationNeeded}
+          </Notice>
+          <QuietText>{locationWording.remedy}</QuietText>
+        </>
+      )}
+      <IconLine icon="map-marker-radius-outline">
+        From pickup to handover, the Shipper and the Recipient see where their item is. Nobody sees you before or after.
+      </IconLine>
+      <IconLine icon="cellphone-lock">{locationWording.background}</IconLine>
+      <IconLine icon="battery-alert-variant-outline">{BATTERY_NOTICE}</IconLine>
+      {canPretend && townCenter && (
+        <Pill
+          mode="tonal"
+          icon="map-marker-question-outline"
+          label="Use a pretend position instead"
+          onPress={() => {
+            standAt(townCenter);
+            ask();
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

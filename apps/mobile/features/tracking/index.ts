@@ -1,0 +1,5 @@
+export { LocationSheet, mayCarry } from "./components/location-sheet";
+export { LocationStatus } from "./components/location-status";
+export { LocationWarning } from "./components/location-warning";
+export { flushPings, followDelivery, useTracker } from "./tracker";
+export { useTracking } from "./use-tracking";

@@ -1,0 +1,1 @@
+export { PayoutMethodSheet } from "./components/payout-method-sheet";

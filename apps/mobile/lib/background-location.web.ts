@@ -1,0 +1,53 @@
+import { PING_INTERVAL_MS, SECOND } from "@tagalong/contract";
+
+import type { LocationAccess } from "./location-access";
+import { type Fix, positionPermission, requestPositionPermission, watchFixes } from "./position";
+import { usePretendPosition } from "./pretend-position";
+
+// A pretend drive is sped up, so its pings are too.
+const PRETEND_SPACING_MS = SECOND;
+
+export const locationWording = {
+  background: "A browser shares it only while this page is open, so keep it open on the way.",
+  remedy: "Allow location for this site in your browser, beside the address.",
+};
+
+export const openLocationSettings: (() => void) | undefined = undefined;
+
+export const locationAccess = (): Promise<LocationAccess> => positionPermission();
+export const requestLocationAccess = (): Promise<LocationAccess> => requestPositionPermission();
+
+type Receiver = (fixes: Fix[], spacingMs?: number) => Promise<void>;
+let receiver: Receiver | undefined;
+let stop: (() => void) | undefined;
+
+export function receiveFixes(receive: Receiver): void {
+  receiver = receive;
+}
+
+const reportNow = (fix: Fix) =>
+  receiver?.(
+    [{ ...fix, recordedAt: new Date().toISOString() }],
+    usePretendPosition.getState().driving ? PRETEND_SPACING_MS : undefined,
+  );
+
+/** A repeat starts afresh, since a watcher that was refused once stays silent. */
+export async function startFixes(): Promise<void> {
+  stop?.();
+  let latest: Fix | undefined;
+  const stopWatching = watchFixes((fix) => reportNow((latest = fix)));
+  // A browser reports only changes, so while it is allowed to, silence means the same place.
+  const heartbeat = setInterval(async () => {
+    if (latest && (await positionPermission()) === "granted") await reportNow(latest);
+    else await receiver?.([]);
+  }, PING_INTERVAL_MS);
+  stop = () => {
+    stopWatching();
+    clearInterval(heartbeat);
+  };
+}
+
+export async function stopFixes(): Promise<void> {
+  stop?.();
+  stop = undefined;
+}

@@ -1,0 +1,6 @@
+import type { Point } from "@tagalong/contract";
+import { Linking } from "react-native";
+
+/** Opens Google Maps: the app where a phone has it, else a new tab. */
+export const openDirections = ({ lat, lng }: Point): Promise<void> =>
+  Linking.openURL(`https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`);
