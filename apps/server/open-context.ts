@@ -1,14 +1,13 @@
-import { join } from "node:path";
-
 import { systemClock } from "./adapters/clock";
 import { createCodeSender } from "./adapters/code-sender";
 import { migrate, openDatabase } from "./adapters/database";
 import { createLog } from "./adapters/log";
 import { type MapsOptions, openMaps } from "./adapters/maps";
 import { createLocalGateway } from "./adapters/payment-gateway";
-import { createFilePhotoStore } from "./adapters/photo-store";
+import { openPhotoStore } from "./adapters/photo-store";
 import { createLocalPushChannel } from "./adapters/push-channel";
 import type { Context } from "./context";
+import { prepareDataFolder } from "./lib/data-folder";
 import type { Settings } from "./settings";
 
 export const mapOptionsOf = (settings: Settings): MapsOptions => ({
@@ -21,6 +20,7 @@ export const mapOptionsOf = (settings: Settings): MapsOptions => ({
 
 /** The one place that builds the adapters. Tests and benchmarks replace some through `given`. */
 export async function openContext(settings: Settings, given: Partial<Context> = {}): Promise<Context> {
+  await prepareDataFolder(settings.DATA_DIR);
   const db = await openDatabase({ databaseUrl: settings.DATABASE_URL, dataDir: settings.DATA_DIR });
   try {
     await migrate(db);
@@ -37,7 +37,7 @@ export async function openContext(settings: Settings, given: Partial<Context> = 
         smsWebhookUrl: settings.SMS_WEBHOOK_URL,
       }),
       maps: given.maps ?? (await openMaps({ ...mapOptionsOf(settings), onProgress: console.log })),
-      photoStore: createFilePhotoStore(join(settings.DATA_DIR, "photos")),
+      photoStore: openPhotoStore(settings),
       push: createLocalPushChannel(),
       gateway: createLocalGateway(db, clock),
       ...given,

@@ -9,11 +9,19 @@ import { parseIdentifier } from "./lib/identifier";
 const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `must be a URL such as ${example}` });
 const webUrl = url(/^https?$/, "https://example.com");
 const wholeNumber = (min: number, max: number) =>
-  z.coerce
-    .number({ error: `must be a whole number from ${min} to ${max}` })
-    .int()
-    .min(min)
-    .max(max);
+  z
+    .string()
+    .refine((typed) => /^\d+$/.test(typed) && +typed >= min && +typed <= max, `must be a whole number from ${min} to ${max}`)
+    .transform(Number);
+
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const addressList = z
+  .string()
+  .transform((list) => list.split(",").map((entry) => entry.trim()))
+  .refine(
+    (entries) => entries.every((entry) => addressOrRange.safeParse(entry).success && !entry.endsWith("/0")),
+    "must be the proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
+  );
 
 const environmentSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
@@ -21,6 +29,10 @@ const environmentSchema = z.object({
   PUBLIC_URL: webUrl.transform((address) => address.replace(/\/+$/, "")).optional(),
   DATA_DIR: z.string().default("data"),
   DATABASE_URL: url(/^postgres(ql)?$/, "postgres://user:password@host/tagalong").optional(),
+  S3_URL: url(/^https?$/, "https://s3.example.com/bucket").optional(),
+  S3_REGION: z.string().default("us-east-1"),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   MAP_FILE: z.string().optional(),
   VALHALLA_URL: webUrl.optional(),
   PHOTON_URL: webUrl.optional(),
@@ -35,8 +47,18 @@ const environmentSchema = z.object({
     .default("US"),
   OPERATORS: z.string().default(""),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(600),
-  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  MAX_CONCURRENT_REQUESTS: wholeNumber(1, 1_000_000).default(500),
+  TRUSTED_PROXIES: addressList.optional(),
+  METRICS_PORT: wholeNumber(0, 65_535).optional(),
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(["debug", "info", "warn", "error", "silent"], "must be debug, info, warn, error or silent"))
+    .default("info"),
 });
+
+export const settingNames = Object.keys(environmentSchema.shape);
 
 export type Settings = Omit<z.output<typeof environmentSchema>, "OPERATORS"> & { OPERATORS: string[] };
 
@@ -56,5 +78,8 @@ export function readSettings(environment: Record<string, string | undefined>): S
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
   const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (error) throw new SetupError(error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join("\n"));
+  if (data.S3_URL && !(data.S3_ACCESS_KEY_ID && data.S3_SECRET_ACCESS_KEY)) {
+    throw new SetupError("S3_URL: needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY too");
+  }
   return { ...data, DATA_DIR: resolve(data.DATA_DIR), OPERATORS: readOperators(data.OPERATORS, data.PHONE_REGION) };
 }

@@ -2,14 +2,19 @@ import { type DestinationStream, type Logger, pino } from "pino";
 
 export type Log = Logger;
 
+/** A database error's other fields quote the failing row. */
+function describeError({ name, message, stack, code, cause }: NodeJS.ErrnoException): object {
+  return { name, message, code, ...(cause instanceof Error ? { cause: describeError(cause) } : { stack }) };
+}
+
 export function createLog(level: string, destination: DestinationStream = process.stderr): Log {
   return pino(
     {
       level,
       timestamp: pino.stdTimeFunctions.isoTime,
       serializers: {
-        // A database error's other fields quote the failing row, and a URL can hold a tracking token or an address.
-        err: ({ name, message, stack, code }: NodeJS.ErrnoException) => ({ name, message, stack, code }),
+        err: describeError,
+        // A URL can hold a tracking token or an address.
         req: ({ method }: { method: string }) => ({ method }),
       },
     },

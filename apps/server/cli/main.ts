@@ -1,18 +1,53 @@
 #!/usr/bin/env node
+import { resolve } from "node:path";
+
 import { program } from "commander";
 
-import { SetupError } from "@server/lib/errors";
-import { readSettings } from "@server/settings";
+import { ApiError, SetupError } from "@server/lib/errors";
+import { readSettings, settingNames } from "@server/settings";
 
+import { description, version } from "../../../package.json";
+import { importMapFrom, restoreBackup, runWhereTheDataIs } from "./data";
 import { serve } from "./serve";
 
-program.name("tagalong").description("A peer-to-peer local delivery marketplace");
+const settings = () => readSettings(process.env);
+const settingList = settingNames.join(", ").replace(/(.{1,76})( |$)/g, "  $1\n");
+
+program
+  .name("tagalong")
+  .description(description)
+  .version(version)
+  .showHelpAfterError("Add --help to see how to use it.")
+  .addHelpText("afterAll", `\nSettings are environment variables, described in docs/settings.md:\n${settingList}`);
+
 program
   .command("serve")
   .description("serve the API and the web app")
-  .action(() => serve(readSettings(process.env)));
+  .action(() => serve(settings()));
+
+program
+  .command("map")
+  .description("manage the map")
+  .command("import")
+  .description("import an OpenStreetMap extract; the old map stays if the file is bad")
+  .argument("<source>", "path or URL of an .osm.pbf file")
+  .action((source: string) => importMapFrom(settings(), source));
+
+program
+  .command("backup")
+  .description("copy the database and the photos, also while the server runs")
+  .argument("<folder>", "a folder that does not exist yet")
+  .action((folder: string) => runWhereTheDataIs(settings(), { name: "backup", folder: resolve(folder) }));
+
+program
+  .command("restore")
+  .description("fill an empty database, embedded or PostgreSQL, from a backup")
+  .argument("<folder>", "a folder that backup wrote")
+  .action((folder: string) => restoreBackup(settings(), folder));
 
 await program.parseAsync().catch((error: unknown) => {
-  if (!(error instanceof SetupError)) throw error;
-  program.error(error.message);
+  const explained = error instanceof ApiError ? error.cause : error instanceof SetupError && error;
+  if (!(explained instanceof Error)) throw error;
+  console.error(explained.message);
+  process.exit(1);
 });

@@ -1,19 +1,28 @@
-import { startDueWork } from "@server/due-work";
-import { dueTasks } from "@server/features";
-import { buildApp, listen } from "@server/http/build-app";
-import { closeContext, openContext } from "@server/open-context";
+import { type RunningServer, startServer } from "@server/operations/start-server";
 import type { Settings } from "@server/settings";
 
-export async function serve(settings: Settings): Promise<void> {
-  const context = await openContext(settings);
-  const app = await buildApp(context);
-  await listen(app, context);
-  const stopDueWork = startDueWork(context, dueTasks);
-  console.log(`Tagalong is running at ${context.publicUrl}`);
+function welcome({ context, address, metricsAddress }: RunningServer): string {
+  const { SMTP_URL, SMS_WEBHOOK_URL, OPERATORS, PUBLIC_URL } = context.settings;
+  const unsent = [!SMTP_URL && "SMTP_URL", !SMS_WEBHOOK_URL && "SMS_WEBHOOK_URL"].filter(Boolean);
+  const whose = SMTP_URL ? " for phone numbers" : SMS_WEBHOOK_URL ? " for e-mail addresses" : "";
+  const { name, isSampleTown } = context.maps.info;
+  const notes = [
+    PUBLIC_URL && `It is reached as ${PUBLIC_URL}`,
+    unsent.length > 0 && `Sign-in codes${whose} appear in this terminal. To send them, set ${unsent.join(" or ")}.`,
+    "To be both Shipper and Traveler, sign in to a second account in a private window.",
+    isSampleTown ? "The map is a made-up sample town. For your own area, set MAP_FILE to an .osm.pbf file." : `The map is ${name}.`,
+    OPERATORS.length === 0 && "Nobody can settle disputes yet. Name an operator with OPERATORS=you@example.com",
+    metricsAddress && `Metrics are at ${metricsAddress}/metrics`,
+  ];
+  return `\nTagalong is running at ${address}\n\n${notes.flatMap((note) => (note ? `  ${note}\n` : [])).join("")}`;
+}
 
-  async function stop(): Promise<void> {
-    await Promise.all([app.close(), stopDueWork()]);
-    await closeContext(context);
-  }
-  process.once("SIGINT", stop).once("SIGTERM", stop);
+export async function serve(settings: Settings): Promise<void> {
+  const server = await startServer(settings);
+
+  // Ctrl-C under npm arrives twice, so a repeat must not cut the stop short.
+  let stopping: Promise<void> | undefined;
+  const stop = () => (stopping ??= server.stop().then(() => process.exit()));
+  process.on("SIGINT", stop).on("SIGTERM", stop);
+  console.log(welcome(server));
 }

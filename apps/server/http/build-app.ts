@@ -1,7 +1,11 @@
+import { randomUUID } from "node:crypto";
+
+import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController, type RouteOptions } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
-import { sql } from "kysely";
+
+import { MINUTE } from "@tagalong/contract";
 
 import type { Context } from "@server/context";
 import { featureRoutes } from "@server/features";
@@ -11,16 +15,33 @@ import { guardRoutes } from "./access";
 import { createApi } from "./api";
 import { serveApiDocs } from "./api-docs";
 import { replyWithError } from "./error-replies";
+import { serveHealth } from "./health";
+import { MAX_JSON_BYTES, acceptJsonBodies } from "./json-body";
+import { shedOverload } from "./overload";
+import { type Answered, recordRequests } from "./request-log";
 import { serveWebApp } from "./web-app";
 
-const MAX_JSON_BYTES = 256 * 1024;
+interface Observers {
+  onRoute?(route: RouteOptions): void;
+  onAnswered?(answered: Answered): void;
+}
 
-/** Builds the whole server without listening. `onRoute` hears of every route. */
-export async function buildApp(context: Context, onRoute?: (route: RouteOptions) => void): Promise<FastifyInstance> {
+/** Below a few packets, compressing costs the server more than it saves the phone. */
+const COMPRESS_FROM_BYTES = 4096;
+
+/** Builds the whole server without listening. */
+export async function buildApp(context: Context, { onRoute, onAnswered }: Observers = {}): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: context.settings.TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_JSON_BYTES,
+    connectionTimeout: MINUTE,
+    // Room for the largest photo on a slow mobile link.
+    requestTimeout: 3 * MINUTE,
+    // A request that has already arrived is answered, also while the server stops.
+    return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
   if (onRoute) app.addHook("onRoute", onRoute);
@@ -28,35 +49,27 @@ export async function buildApp(context: Context, onRoute?: (route: RouteOptions)
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(notFound()));
-
-  // Many clients name the JSON type on calls that have no body.
-  const parseJson = app.getDefaultJsonParser("error", "error");
-  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
-    body === "" ? done(null, undefined) : parseJson(request, body, done),
-  );
+  acceptJsonBodies(app);
+  recordRequests(app, onAnswered);
 
   // Each page sets its own content policy.
   await app.register(helmet, { contentSecurityPolicy: false });
+  await app.register(compress, {
+    encodings: ["gzip"],
+    threshold: COMPRESS_FROM_BYTES,
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
   await serveApiDocs(app);
   await serveWebApp(app, context);
-  app.get("/health", async () => {
-    await sql`select 1`.execute(context.db);
-    return { status: "ok" };
-  });
+  serveHealth(app, context);
 
   await app.register(async (guarded) => {
+    shedOverload(guarded, context.settings.MAX_CONCURRENT_REQUESTS);
     await guardRoutes(guarded, context);
     const api = createApi(guarded, context);
     for (const addRoutes of featureRoutes) await addRoutes(api, context);
   });
   await app.ready();
   return app;
-}
-
-/** Resolves to the address. */
-export async function listen(app: FastifyInstance, context: Context): Promise<string> {
-  const { HOST, PORT, PUBLIC_URL } = context.settings;
-  const address = await app.listen({ host: HOST, port: PORT });
-  context.publicUrl = PUBLIC_URL ?? address;
-  return address;
 }

@@ -26,7 +26,10 @@ function toApiError(error: FastifyError): ApiError | null {
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const known = toApiError(error);
-  if (!known) request.log.error({ err: error, route: request.routeOptions.url }, "request failed");
+  // A refusal with a cause is the server's trouble; one without is the caller's, or was logged where it arose.
+  const isFault = !known || (known.status >= 500 && known.cause !== undefined);
+  if (isFault) request.log.error({ err: error, route: request.routeOptions.url }, "request failed");
   const { status, body } = known ?? new ApiError(500, "server_error", "Something went wrong on our side. Try again.");
+  if (status === 503) reply.header("retry-after", 1);
   reply.code(status).header("cache-control", "no-store").type("application/json").send(body);
 }

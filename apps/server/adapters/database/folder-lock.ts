@@ -1,4 +1,4 @@
-import { closeSync, mkdirSync, openSync } from "node:fs";
+import { closeSync, openSync } from "node:fs";
 import { join } from "node:path";
 
 import { tryLock } from "fs-native-extensions";
@@ -9,7 +9,6 @@ export class DataFolderInUseError extends SetupError {}
 
 /** Two processes on one embedded database lose rows. The system frees this lock however its holder ends. */
 export function lockDataFolder(dataDir: string): () => void {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const descriptor = openSync(join(dataDir, "database.lock"), "a+");
   if (!tryLock(descriptor)) {
     closeSync(descriptor);

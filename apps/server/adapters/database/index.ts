@@ -5,7 +5,9 @@ import { openPostgresPool } from "./postgres";
 import type { Tables } from "./tables";
 
 export { DataFolderInUseError } from "./folder-lock";
-export { migrate } from "./migrate";
+export { hasEmbeddedDatabase } from "./embedded";
+export { appliedMigrations, applyMigrations, lockSchema, migrate, refuseNewerData } from "./migrate";
+export { tendEmbeddedDatabase } from "./upkeep";
 export { deleteOlderThan } from "./retention";
 export type * from "./tables";
 

@@ -3,18 +3,28 @@ import pg from "pg";
 
 import { SECOND } from "@tagalong/contract";
 
-import { SetupError } from "@server/lib/errors";
+import { ApiError, SetupError } from "@server/lib/errors";
 
 import { poolClient } from "./pool";
 
 const MAX_CONNECTIONS = 20;
 const MAX_PREPARED_STATEMENTS = 600;
 
+// Lost connection, deadlock, resources run out, and shutdown or start-up: all pass by themselves.
+const PASSING_FAULT = /^(08|40|53|57)/;
+
+function failClearly(cause: Error): never {
+  const passes = cause instanceof pg.DatabaseError ? PASSING_FAULT.test(cause.code ?? "") : !(cause instanceof TypeError);
+  if (!passes) throw cause;
+  const message = "The server cannot reach its data just now. Try again in a moment.";
+  throw Object.assign(new ApiError(503, "database_unavailable", message), { cause });
+}
+
 export async function openPostgresPool(connectionString: string): Promise<PostgresPool> {
   // Counts and cents are numbers, as on the embedded database.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, max: MAX_CONNECTIONS, connectionTimeoutMillis: 5 * SECOND });
+  const pool = new pg.Pool({ connectionString, types, max: MAX_CONNECTIONS, connectionTimeoutMillis: 10 * SECOND, keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND });
 
   // A lost connection also fails its query, which is where it is handled. Unheard, these events would end the process.
   pool.on("error", () => {});
@@ -33,9 +43,9 @@ export async function openPostgresPool(connectionString: string): Promise<Postgr
   }
 
   async function connect(): Promise<PostgresPoolClient> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(failClearly);
     return poolClient(
-      (text, values) => client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined }),
+      (text, values) => client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined }).catch(failClearly),
       () => client.release(),
     );
   }

@@ -1,0 +1,34 @@
+import { resolve } from "node:path";
+
+import { DataFolderInUseError } from "@server/adapters/database";
+import { importMap } from "@server/adapters/maps";
+import { prepareDataFolder } from "@server/lib/data-folder";
+import { askRunningServer } from "@server/operations/admin-socket";
+import { describeContents, readManifest } from "@server/operations/backup/manifest";
+import { restore } from "@server/operations/backup/restore";
+import { type DataCommand, runOnStoredData, withData } from "@server/operations/data-commands";
+import type { Settings } from "@server/settings";
+
+/** Runs here, or in the server that holds the embedded database. */
+export async function runWhereTheDataIs(settings: Settings, command: DataCommand): Promise<void> {
+  const { succeeded, lines } = await runOnStoredData(settings, command).catch((error: unknown) => {
+    if (error instanceof DataFolderInUseError) return askRunningServer(settings.DATA_DIR, command);
+    throw error;
+  });
+  (succeeded ? console.log : console.error)(lines.join("\n"));
+  process.exitCode = succeeded ? 0 : 1;
+}
+
+export async function restoreBackup(settings: Settings, path: string): Promise<void> {
+  const folder = resolve(path);
+  const manifest = await readManifest(folder);
+  await prepareDataFolder(settings.DATA_DIR);
+  await withData(settings, (data) => restore(data, folder, manifest));
+  console.log(`Restored ${describeContents(manifest)}. A backup holds no map: import yours again if this DATA_DIR is new.`);
+}
+
+export async function importMapFrom({ DATA_DIR, MAP_FILE }: Settings, source: string): Promise<void> {
+  await prepareDataFolder(DATA_DIR);
+  const { name } = await importMap({ dataDir: DATA_DIR, source, onProgress: console.log });
+  console.log(`Imported ${name}. The server uses it from its next start${MAP_FILE ? " without MAP_FILE" : ""}.`);
+}

@@ -1,0 +1,29 @@
+import { createHash } from "node:crypto";
+
+import pMap from "p-map";
+
+import type { Database } from "@server/adapters/database";
+import type { PhotoStore } from "@server/adapters/photo-store";
+import { storeKeys } from "@server/features/photos";
+
+const JPEG_END = Buffer.from([0xff, 0xd9]);
+
+export const checksumOf = (bytes: Buffer): string => createHash("sha256").update(bytes).digest("base64url");
+
+export async function photoKeys(db: Database): Promise<string[]> {
+  const photos = await db.selectFrom("photos").select("id").execute();
+  return photos.flatMap(({ id }) => Object.values(storeKeys(id)));
+}
+
+/** Resolves to checksums by key. An upload that is under way or was cut short has a row but no whole file: it is left out. */
+export async function copyPhotos(keys: string[], from: PhotoStore, to: PhotoStore): Promise<Record<string, string>> {
+  const checksums: Record<string, string> = {};
+  async function copy(key: string): Promise<void> {
+    const bytes = await from.get(key);
+    if (!bytes?.subarray(-2).equals(JPEG_END)) return;
+    await to.put(key, bytes);
+    checksums[key] = checksumOf(bytes);
+  }
+  await pMap(keys, copy, { concurrency: 8 });
+  return checksums;
+}

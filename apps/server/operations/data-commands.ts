@@ -1,0 +1,43 @@
+import { type Clock, systemClock } from "@server/adapters/clock";
+import { type Database, appliedMigrations, hasEmbeddedDatabase, openDatabase, refuseNewerData } from "@server/adapters/database";
+import { type PhotoStore, openPhotoStore } from "@server/adapters/photo-store";
+import { SetupError } from "@server/lib/errors";
+import type { Settings } from "@server/settings";
+
+import { backUp } from "./backup/back-up";
+
+/** The part of a context that holds the data. */
+export interface Data {
+  db: Database;
+  photoStore: PhotoStore;
+  clock: Clock;
+}
+
+export type DataCommand = { name: "backup"; folder: string };
+
+export interface Outcome {
+  succeeded: boolean;
+  lines: string[];
+}
+
+export async function runDataCommand(data: Data, command: DataCommand): Promise<Outcome> {
+  return { succeeded: true, lines: await backUp(data, command.folder) };
+}
+
+/** Opens the data as it is, with no migration and no map. */
+export async function withData<Result>(settings: Settings, work: (data: Data) => Promise<Result>): Promise<Result> {
+  const db = await openDatabase({ databaseUrl: settings.DATABASE_URL, dataDir: settings.DATA_DIR });
+  return work({ db, photoStore: openPhotoStore(settings), clock: systemClock }).finally(() => db.destroy());
+}
+
+export async function runOnStoredData(settings: Settings, command: DataCommand): Promise<Outcome> {
+  const place = settings.DATABASE_URL ? "the database at DATABASE_URL" : settings.DATA_DIR;
+  const noData = new SetupError(`There is no Tagalong data in ${place}. Give this command the server's settings.`);
+  if (!settings.DATABASE_URL && !hasEmbeddedDatabase(settings.DATA_DIR)) throw noData;
+  return withData(settings, async (data) => {
+    const applied = await appliedMigrations(data.db);
+    if (applied.length === 0) throw noData;
+    refuseNewerData(applied);
+    return runDataCommand(data, command);
+  });
+}

@@ -1,0 +1,55 @@
+import { MINUTE } from "@tagalong/contract";
+
+import { tendEmbeddedDatabase } from "@server/adapters/database";
+import type { Context, DueTask } from "@server/context";
+import { startDueWork } from "@server/due-work";
+import { dueTasks } from "@server/features";
+import { buildApp } from "@server/http/build-app";
+import { drain, listen, listenOn } from "@server/http/listen";
+import { closeContext, openContext } from "@server/open-context";
+import type { Settings } from "@server/settings";
+
+import { openAdminSocket } from "./admin-socket";
+import { createMetrics } from "./metrics";
+
+export interface RunningServer {
+  context: Context;
+  address: string;
+  metricsAddress?: string;
+  /** Finishes the requests and the due work under way, then closes the database. */
+  stop(): Promise<void>;
+}
+
+const embeddedUpkeep: DueTask = {
+  name: "tend the embedded database",
+  everyMs: MINUTE,
+  run: ({ db }) => tendEmbeddedDatabase(db).then(() => 0),
+};
+
+export async function startServer(settings: Settings): Promise<RunningServer> {
+  const context = await openContext(settings);
+  const isEmbedded = !settings.DATABASE_URL;
+  const stops: (() => Promise<unknown>)[] = [];
+  async function stop(): Promise<void> {
+    await Promise.all(stops.map((stopPart) => stopPart()));
+    await closeContext(context);
+  }
+
+  try {
+    const { METRICS_HOST, METRICS_PORT } = settings;
+    const metrics = METRICS_PORT === undefined ? undefined : createMetrics(context);
+    const app = await buildApp(context, { onAnswered: metrics?.onAnswered });
+    stops.push(() => drain(app));
+    if (metrics) stops.push(() => drain(metrics.app));
+    if (isEmbedded) stops.push(await openAdminSocket(context));
+    const metricsAddress = metrics && (await listenOn(metrics.app, METRICS_HOST, METRICS_PORT ?? 0, "METRICS_"));
+    const address = await listen(app, context);
+
+    const tasks = isEmbedded ? [...dueTasks, embeddedUpkeep] : dueTasks;
+    stops.push(startDueWork(context, metrics ? tasks.map(metrics.watch) : tasks));
+    return { context, address, metricsAddress, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
