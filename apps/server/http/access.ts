@@ -7,6 +7,8 @@ import type { Context, Viewer } from "@server/context";
 import { createAuthenticator } from "@server/features/auth";
 import { ApiError, notFound } from "@server/lib/errors";
 
+import { networkOf } from "./network";
+
 declare module "fastify" {
   interface FastifyRequest {
     viewer: Viewer | null;
@@ -25,7 +27,7 @@ export async function guardRoutes(app: FastifyInstance, context: Context): Promi
     max: context.settings.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE,
     cache: 200_000,
-    keyGenerator: (request) => request.viewer?.id ?? request.ip,
+    keyGenerator: (request) => request.viewer?.id ?? networkOf(request),
   });
   const countRequest = app.createRateLimit();
   const authenticate = createAuthenticator(context);

@@ -9,7 +9,8 @@ import { finishDueWork } from "@server/due-work";
 import { dueTasks } from "@server/features";
 import { startSession } from "@server/features/auth";
 import { findOrCreateUser, updateUser } from "@server/features/users";
-import { buildApp, listen } from "@server/http/build-app";
+import { buildApp } from "@server/http/build-app";
+import { listen } from "@server/http/listen";
 import { closeContext, mapOptionsOf, openContext } from "@server/open-context";
 import { readSettings } from "@server/settings";
 
@@ -64,7 +65,7 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
     ...options.adapters,
   });
   const routes: RouteOptions[] = [];
-  const app = await buildApp(context, (route) => routes.push(route));
+  const app = await buildApp(context, { onRoute: (route) => routes.push(route) });
 
   return {
     app,

@@ -4,6 +4,7 @@ import type { Context } from "@server/context";
 import { findOrCreateUser, toUser } from "@server/features/users";
 import type { Api } from "@server/http/api";
 import { readIdempotencyKey } from "@server/http/idempotency";
+import { networkOf } from "@server/http/network";
 import { ApiError, invalidField } from "@server/lib/errors";
 import { type Identifier, parseIdentifier } from "@server/lib/identifier";
 
@@ -21,7 +22,7 @@ export function authRoutes(api: Api, context: Context): void {
 
   api.route(requestCode, async ({ body, request }) => {
     const identifier = readIdentifier(body.identifier);
-    const code = await issueCode(context, identifier, request.ip);
+    const code = await issueCode(context, identifier, networkOf(request));
     const sentBy = await codeSender.send(identifier, code).catch((err: unknown) => {
       request.log.error({ err }, "a sign-in code could not be sent");
       throw new ApiError(502, "code_not_sent", "The code could not be sent. Try again in a moment.");

@@ -57,8 +57,9 @@ async function loadTables(tx: Transaction, folder: string, manifest: Manifest): 
   const run = (statements: string[]) => sql.raw(statements.join(";")).execute(tx);
   const tables = await listTables(tx);
   const foreignKeys = await listForeignKeys(tx, tables);
-  const unknown = Object.keys(manifest.tables).find((name) => !tables.some((table) => table.name === name));
-  if (unknown) console.warn(`${unknown} is not one of Tagalong's tables, and stays in the backup alone.`);
+  for (const name of Object.keys(manifest.tables).filter((saved) => !tables.some(({ name }) => name === saved))) {
+    console.warn(`${name} is not one of Tagalong's tables, so it is not restored.`);
+  }
 
   // Rows arrive in any order, and already hold what triggers and migrations would add.
   await run(foreignKeys.map(({ drop }) => drop));

@@ -1,0 +1,75 @@
+import { spawn } from "node:child_process";
+import { EventEmitter, once } from "node:events";
+import { createInterface } from "node:readline";
+import { fileURLToPath } from "node:url";
+
+const root = fileURLToPath(new URL("..", import.meta.url));
+
+export const FROM_SOURCE = [process.execPath, "--import", "tsx", "apps/server/cli/main.ts"];
+
+type Variables = Record<string, string | undefined>;
+
+export interface Launch {
+  /** The program and its first arguments. */
+  command?: string[];
+  cwd?: string;
+}
+
+export interface Exit {
+  code: number | null;
+  output: string;
+}
+
+export interface ServerProcess {
+  url: string;
+  pid: number;
+  /** Both streams so far. */
+  output(): string;
+  /** Call it before asking for the code. */
+  nextCode(identifier: string): Promise<string>;
+  stop(signal?: NodeJS.Signals): Promise<Exit>;
+}
+
+/** Only the given settings apply, whatever the caller's own environment holds. */
+function launch(words: string[], settings: Variables, { command = FROM_SOURCE, cwd = root }: Launch) {
+  const [program = "", ...flags] = command;
+  const env = { PATH: process.env.PATH, PORT: "0", ...settings };
+  const child = spawn(program, [...flags, ...words], { cwd, env, stdio: ["ignore", "pipe", "pipe"] });
+  const killChild = () => child.kill("SIGKILL");
+  process.on("exit", killChild);
+  let output = "";
+  for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk) => (output += chunk));
+  const exited = once(child, "close").then(([code]): Exit => {
+    process.off("exit", killChild);
+    return { code, output };
+  });
+  return { child, exited, output: () => output };
+}
+
+export const runCommand = (words: string[], settings: Variables = {}, how: Launch = {}): Promise<Exit> =>
+  launch(words, settings, how).exited;
+
+/** `tagalong serve` in a process of its own, on a free port. */
+export async function startServerProcess(settings: Variables, how: Launch = {}): Promise<ServerProcess> {
+  const { child, exited, output } = launch(["serve"], settings, how);
+  const codes = new EventEmitter();
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface({ input: child.stdout }).on("line", (line) => {
+      const [, identifier, code] = /^Sign-in code for (.+): (\d+)$/.exec(line) ?? [];
+      if (identifier) codes.emit(identifier, code);
+      const address = /^Tagalong is running at (\S+)/.exec(line)?.[1];
+      if (address) resolve(address);
+    });
+    exited.then(() => reject(new Error(`The server did not start:\n${output()}`)), reject);
+  });
+  return {
+    url,
+    pid: child.pid ?? 0,
+    output,
+    nextCode: (identifier) => once(codes, identifier).then(([code]) => code),
+    stop(signal = "SIGTERM") {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}
