@@ -26,7 +26,7 @@ export default defineConfig({
       project("unit", ["{packages,apps/server,bench,tooling}/**/*.test.ts"], {
         exclude: ["**/node_modules", ...onDatabase],
       }),
-      project("pure", ["apps/server/features/**/*.unit.test.ts"]),
+      project("pure", ["apps/server/{features,adapters/database}/**/*.unit.test.ts"]),
       project("embedded", onDatabase, withoutPure),
       ...(hasPostgres ? [project("postgres", onDatabase, { ...withoutPure, env: { TEST_ON_POSTGRES: "1" } })] : []),
       project("e2e", ["e2e/**/*.test.ts"], { globalSetup: ["e2e/support/build-web.ts"] }),

@@ -71,7 +71,9 @@ export async function startSeaweed(): Promise<Seaweed> {
   async function setQuota(megabytes: number): Promise<void> {
     const words = ["-logtostderr", "shell", `-master=${addressOf("master")}`, `-filer=${addressOf("filer")}`];
     const shell = promisify(execFile)(program, words, { ...where, timeout: 60_000 });
-    shell.child.stdin?.end(`s3.bucket.quota -name=photos -op=set -sizeMB=${megabytes}\ns3.bucket.quota.enforce -apply\n`);
+    shell.child.stdin?.end(
+      `s3.bucket.quota -name=photos -op=set -sizeMB=${megabytes}\ns3.bucket.quota.enforce -apply\n`,
+    );
     await shell;
   }
 

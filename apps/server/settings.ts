@@ -11,7 +11,10 @@ const webUrl = url(/^https?$/, "https://example.com");
 const wholeNumber = (min: number, max: number) =>
   z
     .string()
-    .refine((typed) => /^\d+$/.test(typed) && +typed >= min && +typed <= max, `must be a whole number from ${min} to ${max}`)
+    .refine(
+      (typed) => /^\d+$/.test(typed) && +typed >= min && +typed <= max,
+      `must be a whole number from ${min} to ${max}`,
+    )
     .transform(Number);
 
 const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);

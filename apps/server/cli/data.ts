@@ -24,7 +24,9 @@ export async function restoreBackup(settings: Settings, path: string): Promise<v
   const manifest = await readManifest(folder);
   await prepareDataFolder(settings.DATA_DIR);
   await withData(settings, (data) => restore(data, folder, manifest));
-  console.log(`Restored ${describeContents(manifest)}. A backup holds no map: import yours again if this DATA_DIR is new.`);
+  console.log(
+    `Restored ${describeContents(manifest)}. A backup holds no map: import yours again if this DATA_DIR is new.`,
+  );
 }
 
 export async function importMapFrom({ DATA_DIR, MAP_FILE }: Settings, source: string): Promise<void> {

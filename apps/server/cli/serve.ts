@@ -10,7 +10,9 @@ function welcome({ context, address, metricsAddress }: RunningServer): string {
     PUBLIC_URL && `It is reached as ${PUBLIC_URL}`,
     unsent.length > 0 && `Sign-in codes${whose} appear in this terminal. To send them, set ${unsent.join(" or ")}.`,
     "To be both Shipper and Traveler, sign in to a second account in a private window.",
-    isSampleTown ? "The map is a made-up sample town. For your own area, set MAP_FILE to an .osm.pbf file." : `The map is ${name}.`,
+    isSampleTown
+      ? "The map is a made-up sample town. For your own area, set MAP_FILE to an .osm.pbf file."
+      : `The map is ${name}.`,
     OPERATORS.length === 0 && "Nobody can settle disputes yet. Name an operator with OPERATORS=you@example.com",
     metricsAddress && `Metrics are at ${metricsAddress}/metrics`,
   ];

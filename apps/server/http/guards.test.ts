@@ -81,7 +81,9 @@ describe("a body", () => {
 
   test("may be nested up to the limit, and brackets in text do not count", async () => {
     expect((await post(nested(MAX_JSON_DEPTH))).statusCode).toBe(200);
-    expect((await post(JSON.stringify({ identifier: "n@example.com", x: `\\"${"[".repeat(99)}` }))).statusCode).toBe(200);
+    expect((await post(JSON.stringify({ identifier: "n@example.com", x: `\\"${"[".repeat(99)}` }))).statusCode).toBe(
+      200,
+    );
     expect((await post(nested(MAX_JSON_DEPTH + 1))).json().message).toContain("nested at most");
   });
 
@@ -109,7 +111,8 @@ test("the log names a request by its id and route, and holds nothing that the ca
 
   const answered = { reqId: reply.headers["x-request-id"], method: "GET", route: "/places/search", status: 200 };
   expect(lines.map((line) => JSON.parse(line))).toContainEqual(expect.objectContaining(answered));
-  for (const secret of ["secret", id, tokens.accessToken, tokens.refreshToken]) expect(lines.join()).not.toContain(secret);
+  for (const secret of ["secret", id, tokens.accessToken, tokens.refreshToken])
+    expect(lines.join()).not.toContain(secret);
 });
 
 test("the API's reference is served, compressed, and describes the photo upload", async () => {

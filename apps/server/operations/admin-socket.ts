@@ -20,7 +20,10 @@ function socketPath(dataDir: string): string {
 /** Each side sends one JSON value and closes its half. */
 async function receive<Message>(socket: Socket): Promise<Message> {
   const chunks: Buffer[] = [];
-  await once(socket.on("data", (chunk: Buffer) => chunks.push(chunk)), "end");
+  await once(
+    socket.on("data", (chunk: Buffer) => chunks.push(chunk)),
+    "end",
+  );
   return JSON.parse(Buffer.concat(chunks).toString());
 }
 
@@ -55,6 +58,8 @@ export async function askRunningServer(dataDir: string, command: DataCommand): P
     return await receive<Outcome>(connect(socketPath(dataDir)).end(JSON.stringify(command)));
   } catch (error) {
     const reason = (error as Error).message;
-    throw new SetupError(`The process that is using ${dataDir} did not answer (${reason}). Try again, or stop it first.`);
+    throw new SetupError(
+      `The process that is using ${dataDir} did not answer (${reason}). Try again, or stop it first.`,
+    );
   }
 }

@@ -1,5 +1,11 @@
 import { type Clock, systemClock } from "@server/adapters/clock";
-import { type Database, appliedMigrations, hasEmbeddedDatabase, openDatabase, refuseNewerData } from "@server/adapters/database";
+import {
+  type Database,
+  appliedMigrations,
+  hasEmbeddedDatabase,
+  openDatabase,
+  refuseNewerData,
+} from "@server/adapters/database";
 import { type PhotoStore, openPhotoStore } from "@server/adapters/photo-store";
 import { SetupError } from "@server/lib/errors";
 import type { Settings } from "@server/settings";

@@ -14,7 +14,8 @@ const MAX_PREPARED_STATEMENTS = 600;
 const PASSING_FAULT = /^(08|40|53|57)/;
 
 function failClearly(cause: Error): never {
-  const passes = cause instanceof pg.DatabaseError ? PASSING_FAULT.test(cause.code ?? "") : !(cause instanceof TypeError);
+  const passes =
+    cause instanceof pg.DatabaseError ? PASSING_FAULT.test(cause.code ?? "") : !(cause instanceof TypeError);
   if (!passes) throw cause;
   const message = "The server cannot reach its data just now. Try again in a moment.";
   throw Object.assign(new ApiError(503, "database_unavailable", message), { cause });
@@ -24,7 +25,14 @@ export async function openPostgresPool(connectionString: string): Promise<Postgr
   // Counts and cents are numbers, as on the embedded database.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, max: MAX_CONNECTIONS, connectionTimeoutMillis: 10 * SECOND, keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: MAX_CONNECTIONS,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  });
 
   // A lost connection also fails its query, which is where it is handled. Unheard, these events would end the process.
   pool.on("error", () => {});
@@ -45,7 +53,8 @@ export async function openPostgresPool(connectionString: string): Promise<Postgr
   async function connect(): Promise<PostgresPoolClient> {
     const client = await pool.connect().catch(failClearly);
     return poolClient(
-      (text, values) => client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined }).catch(failClearly),
+      (text, values) =>
+        client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined }).catch(failClearly),
       () => client.release(),
     );
   }

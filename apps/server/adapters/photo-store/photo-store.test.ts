@@ -42,12 +42,16 @@ describe.skipIf(!weed)("the S3 store", () => {
   });
 
   test("fails with a wrong key, and says why in the cause", async () => {
-    const error = await open({ S3_SECRET_ACCESS_KEY: "wrong" }).get("ab.jpg").catch((thrown) => thrown);
+    const error = await open({ S3_SECRET_ACCESS_KEY: "wrong" })
+      .get("ab.jpg")
+      .catch((thrown) => thrown);
     expect(error).toMatchObject(unavailable);
     expect(error.cause.message).toContain("403");
   });
 
   test("does not take a missing bucket for a missing photo", async () => {
-    await expect(open({ S3_URL: `${seaweed.settings.S3_URL}-misspelled` }).get("ab.jpg")).rejects.toMatchObject(unavailable);
+    await expect(open({ S3_URL: `${seaweed.settings.S3_URL}-misspelled` }).get("ab.jpg")).rejects.toMatchObject(
+      unavailable,
+    );
   });
 });

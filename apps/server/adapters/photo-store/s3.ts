@@ -37,7 +37,9 @@ export function createS3PhotoStore({ url, ...credentials }: Bucket): PhotoStore 
 
   return {
     async put(key, bytes) {
-      await send("PUT", key, { body: new Uint8Array(bytes), headers: { "content-type": "image/jpeg" } }).catch(unavailable);
+      await send("PUT", key, { body: new Uint8Array(bytes), headers: { "content-type": "image/jpeg" } }).catch(
+        unavailable,
+      );
     },
     get: (key) => send("GET", key).catch(unavailable),
     async remove(key) {

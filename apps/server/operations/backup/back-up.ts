@@ -26,7 +26,9 @@ async function writeTable(tx: Transaction, table: string, file: string): Promise
       yield rows.map(({ line }) => `${JSON.stringify(line)}\n`).join("");
     }
   }
-  await sql.raw(`declare backup no scroll cursor for select whole_row::text as line from ${table} whole_row`).execute(tx);
+  await sql
+    .raw(`declare backup no scroll cursor for select whole_row::text as line from ${table} whole_row`)
+    .execute(tx);
   await pipeline(lines, createGzip({ level: 1 }), createWriteStream(file, { flush: true }));
   await sql`close backup`.execute(tx);
   return count;

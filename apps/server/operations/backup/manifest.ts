@@ -34,7 +34,8 @@ export async function readManifest(folder: string): Promise<Manifest> {
   const stored = await readFile(manifestFile(folder), "utf8")
     .then(JSON.parse)
     .catch(() => null);
-  if (stored?.format > FORMAT) throw new SetupError("This backup is from a newer release. Upgrade Tagalong to restore it.");
+  if (stored?.format > FORMAT)
+    throw new SetupError("This backup is from a newer release. Upgrade Tagalong to restore it.");
   const { data } = manifestSchema.safeParse(stored);
   if (!data) throw new SetupError(`${folder} is not a Tagalong backup: it has no readable manifest.json`);
   return data;

@@ -47,7 +47,9 @@ async function loadTable(tx: Transaction, { name, columns, stampColumns }: Table
     await sql`
       insert into ${sql.raw(`${name} (${columns.join()})`)} overriding system value
       select ${sql.raw(values.join())}
-      from unnest(array(select json_array_elements_text(${`[${lines.join()}]`}::text::json)::${sql.raw(name)}))`.execute(tx);
+      from unnest(array(select json_array_elements_text(${`[${lines.join()}]`}::text::json)::${sql.raw(name)}))`.execute(
+      tx,
+    );
     count += lines.length;
   }
   return count;

@@ -6,8 +6,6 @@ import { join } from "node:path";
 import { sql } from "kysely";
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 
-import { onPostgres } from "@server/testing/database";
-
 import { DataFolderInUseError, openDatabase, tendEmbeddedDatabase } from ".";
 
 // The real calls are made; this only notes which files they were made on.
@@ -30,7 +28,7 @@ vi.mock("node:fs/promises", async (original) => {
   return { ...real, open };
 });
 
-describe.skipIf(onPostgres)("the embedded database", () => {
+describe("the embedded database", () => {
   let dataDir, db;
   const inodeOf = async (path) => (await stat(join(dataDir, "database", path))).ino;
   const one = async (query) => (await query.execute(db)).rows[0];
@@ -66,7 +64,12 @@ describe.skipIf(onPostgres)("the embedded database", () => {
     await sql`delete from churn where id > 10`.execute(db);
     const { lsn } = await one(sql`select pg_current_wal_lsn()::text as lsn`);
     await tendEmbeddedDatabase(db);
-    expect(await one(sql`select relpages, reltuples from pg_class where relname = 'churn'`)).toEqual({ relpages: 1, reltuples: 10 });
-    expect(await one(sql`select redo_lsn >= ${lsn}::pg_lsn as moved from pg_control_checkpoint()`)).toEqual({ moved: true });
+    expect(await one(sql`select relpages, reltuples from pg_class where relname = 'churn'`)).toEqual({
+      relpages: 1,
+      reltuples: 10,
+    });
+    expect(await one(sql`select redo_lsn >= ${lsn}::pg_lsn as moved from pg_control_checkpoint()`)).toEqual({
+      moved: true,
+    });
   });
 });
