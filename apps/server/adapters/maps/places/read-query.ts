@@ -18,12 +18,12 @@ const UNIT =
 /** Takes out "apt 4" and the like, which no map knows but the Traveler needs. */
 export function splitUnit(typed: string): { text: string; unit?: string } {
   const units: string[] = [];
-  const text = typed.replace(UNIT, (_match, kind: string | undefined, value: string, at: number) => {
+  const text = typed.replace(UNIT, (_match, kind: string | undefined, value: string) => {
     const name = kind ? `${kind.charAt(0).toUpperCase()}${kind.slice(1).toLowerCase()} ` : "#";
     units.push(name + value.toUpperCase());
-    return at === 0 ? "" : ",";
+    return ",";
   });
-  const rest = text.replace(/^[\s,]+/, "");
+  const rest = text.replace(/^[\s,]+|[\s,]+$/g, "");
   return rest && units.length > 0 ? { text: rest, unit: units.join(" ") } : { text: typed };
 }
 

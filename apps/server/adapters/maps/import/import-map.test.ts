@@ -1,0 +1,77 @@
+import { mkdtemp, readFile, readdir, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { afterAll, beforeAll, expect, test } from "vitest";
+
+import { importMap, openMaps } from "@server/adapters/maps";
+import { assetPath } from "@server/lib/asset-path";
+import { startStandIn } from "@tooling/stand-in";
+
+const town = await readFile(assetPath("sample-town.osm.pbf"));
+/** The file is a run of blocks, each of which can be read alone: a header, nodes, then ways. */
+const blockStarts = [...town.toString("latin1").matchAll(/\n\x07OSMData/g)].map(({ index }) => index - 4);
+const smallerTown = town.subarray(0, blockStarts.at(-1));
+
+let dataDir, web, imported;
+const progress = [];
+async function fileOf(bytes) {
+  const file = join(dataDir, "my région.osm.pbf");
+  await writeFile(file, bytes);
+  return file;
+}
+
+beforeAll(async () => {
+  dataDir = await mkdtemp(join(tmpdir(), "tagalong-import-"));
+  web = await startStandIn(({ url }, response) => {
+    if (url.pathname === "/cut.osm.pbf") response.writeHead(200, { "content-length": 9999 }).write("x", () => response.destroy());
+    else if (url.pathname === "/town.osm.pbf") response.end(smallerTown);
+    else response.writeHead(404).end();
+  });
+  imported = await importMap({ dataDir, source: `${web.url}/town.osm.pbf?key=secret`, onProgress: (line) => progress.push(line) });
+});
+afterAll(async () => {
+  await web.close();
+  await rm(dataDir, { recursive: true });
+});
+
+test("a map is downloaded with progress, and served from then on", async () => {
+  expect(progress.join("\n")).toMatch(/^Map town.osm.pbf: downloading\n.*1\/4.*4\/4.*done, with \d+ streets/s);
+  expect(progress.join()).not.toContain("secret");
+  const { info, tiles, router } = await openMaps({ dataDir });
+  expect([info.isSampleTown, tiles.mapId]).toEqual([false, imported.id]);
+  expect((await router.route(info.suggestions.slice(0, 2))).distanceKm).toBeGreaterThan(1);
+});
+
+test("the same content under another name is not imported again", async () => {
+  const lines = [];
+  const { tiles } = await openMaps({ dataDir, mapFile: await fileOf(smallerTown), onProgress: (line) => lines.push(line) });
+  expect([tiles.mapId, lines]).toEqual([imported.id, []]);
+});
+
+const damaged = Buffer.from(town).fill(7, 5000, 6000);
+const unsorted = Buffer.concat([town, town.subarray(blockStarts[0], blockStarts[1])]);
+
+test.each([
+  ["an empty file", () => fileOf(""), /not an OpenStreetMap \.osm\.pbf file/],
+  ["OSM XML", () => fileOf('<?xml version="1.0"?><osm version="0.6"></osm>'), /not an OpenStreetMap \.osm\.pbf file/],
+  ["half a file", () => fileOf(town.subarray(0, town.length >> 1)), /damaged or cut short/],
+  ["a damaged file", () => fileOf(damaged), /damaged or cut short/],
+  ["an unsorted file", () => fileOf(unsorted), /not sorted.*osmium sort/],
+  ["a file with no roads", () => fileOf(town.subarray(0, blockStarts[1])), /holds no roads/],
+  ["a missing file", () => join(dataDir, "missing.osm.pbf"), /there is no file at/],
+  ["a folder", () => dataDir, /there is no file at/],
+  ["a wrong address", () => `${web.url}/missing.osm.pbf`, /answered 404/],
+  ["a broken download", () => `${web.url}/cut.osm.pbf`, /the download failed/],
+])("%s is refused with its cause, and the old map stays", async (_kind, source, cause) => {
+  await expect(importMap({ dataDir, source: await source() })).rejects.toThrow(cause);
+  expect((await readdir(join(dataDir, "maps"))).sort()).toEqual([imported.id, "current"].sort());
+  expect(await readFile(join(dataDir, "maps/current"), "utf8")).toBe(imported.id);
+});
+
+test("two servers can import one file into one folder at once", async () => {
+  const source = await fileOf(town);
+  const [one, other] = await Promise.all([importMap({ dataDir, source }), importMap({ dataDir, source })]);
+  expect(one).toEqual(other);
+  expect((await openMaps({ dataDir })).info.isSampleTown).toBe(true);
+});

@@ -1,0 +1,60 @@
+import { beforeAll, describe, expect, test } from "vitest";
+
+import { decodeLine, greatCircleKm } from "@tagalong/contract";
+
+import { openTestMaps } from "@server/testing/maps";
+import { realMapFile } from "@tooling/real-maps";
+
+import { NO_ROUTER, embeddedValhalla } from "./embedded-valhalla";
+import { createRouter } from "./router";
+
+const lengthOf = (line) => line.slice(1).reduce((km, point, index) => km + greatCircleKm(line[index], point), 0);
+
+describe("on the sample town", () => {
+  let maps;
+  beforeAll(async () => {
+    maps = await openTestMaps();
+  });
+  const find = async (text) => (await maps.places.search(text))[0];
+
+  test("the line is as long as the distance, and each leg costs the same alone", async () => {
+    const stops = maps.info.suggestions;
+    const route = await maps.router.route(stops);
+    expect(lengthOf(decodeLine(route.polyline))).toBeCloseTo(route.distanceKm, 1);
+    expect(await maps.router.legs(stops.slice(1).map((to, index) => [stops[index], to]))).toEqual(route.legs);
+  });
+
+  test("a one-way street is driven one way", async () => {
+    const [west, east] = [await find("111 Tanner Street"), await find("171 Tanner Street")];
+    const [against, along] = await maps.router.legs([[west, east], [east, west]]);
+    expect(along.distanceKm).toBeCloseTo(greatCircleKm(west, east), 1);
+    expect(against.distanceKm).toBeGreaterThan(along.distanceKm + 0.35);
+  });
+
+  test("the river is crossed by a bridge", async () => {
+    const [north, south] = [{ lat: 38.983, lng: -98.03 }, { lat: 38.974, lng: -98.028 }];
+    expect((await maps.router.route([north, south])).distanceKm).toBeGreaterThan(4 * greatCircleKm(north, south));
+  });
+
+  test("a hop off the map has no cost, and a hop to the same place costs nothing", async () => {
+    const { center } = maps.info;
+    const hops = [[center, { lat: 40, lng: -98 }], [center, { lat: -39, lng: 82 }], [center, center]];
+    expect(await maps.router.legs(hops)).toEqual([null, null, { distanceKm: 0, durationMin: 0 }]);
+  });
+});
+
+test("with no road network, routing names the setting that it needs", async () => {
+  const router = createRouter(await embeddedValhalla("/no/such/folder"));
+  const stops = [{ lat: 39, lng: -98 }, { lat: 39.01, lng: -98 }];
+  await expect(router.route(stops)).rejects.toMatchObject({ status: 503, message: NO_ROUTER });
+});
+
+const mapFile = realMapFile("imperial");
+
+test.skipIf(!mapFile)("a long drive on a real map (needs TEST_MAPS_DIR)", async () => {
+  const { places, router } = await openTestMaps({ mapFile });
+  const [[from], [to]] = [await places.search("calexico"), await places.search("salton city")];
+  const { distanceKm, durationMin } = await router.route([from, to]);
+  expect(distanceKm / greatCircleKm(from, to)).toSatisfy((ratio) => ratio > 1 && ratio < 1.4);
+  expect((60 * distanceKm) / durationMin).toSatisfy((speed) => speed > 50 && speed < 115);
+});
