@@ -1,7 +1,6 @@
 import { createReadStream } from "node:fs";
-import type { TransformCallback } from "node:stream";
+import { type TransformCallback, pipeline } from "node:stream";
 import { buffer } from "node:stream/consumers";
-import { pipeline } from "node:stream/promises";
 
 import { OSMTransform } from "osm-pbf-parser-node";
 
@@ -41,7 +40,8 @@ export async function readElements(file: string, take: (element: Element, bytesR
 
   const source = createReadStream(file);
   let [lastType, lastId] = [0, 0];
-  await pipeline(source, new GuardedParser(), async (batches: AsyncIterable<Element[]>) => {
+  // A failure of either stream surfaces in the loop below.
+  const batches: AsyncIterable<Element[]> = pipeline(source, new GuardedParser(), () => {});
     for await (const batch of batches) {
       for (const element of batch) {
         // The file's header comes through too, with no type.
@@ -54,5 +54,4 @@ export async function readElements(file: string, take: (element: Element, bytesR
         take(element, source.bytesRead);
       }
     }
-  });
 }
