@@ -1,0 +1,29 @@
+import { AFTER_CLOSE_MS, after, roundedPoint } from "@tagalong/contract";
+
+import type { Context } from "@server/context";
+import { dropoffOf } from "@server/features/deliveries";
+import { progressOf } from "@server/features/tracking";
+import { loadPeople } from "@server/features/users";
+
+import type { RecipientView } from "./view";
+
+/** Null when the link names no paid Delivery, or has ended. */
+export async function findView(context: Context, token: string): Promise<RecipientView | null> {
+  const { db, clock } = context;
+  const row = await db.selectFrom("deliveries").selectAll().where("trackingToken", "=", token).executeTakeFirst();
+  if (!row || row.state === "draft") return null;
+  if (row.closedAt && clock.now() >= after(row.closedAt, AFTER_CLOSE_MS)) return null;
+
+  const [{ position, eta }, personOf] = await Promise.all([progressOf(context, row), loadPeople(db, [row.travelerId])]);
+  // Until the Traveler has left, their exact position and the start of their road are the pickup address.
+  const isAtPickup = row.state === "picked_up";
+  const isCalledOff = row.state === "cancelled" || row.state === "expired";
+  return {
+    state: row.state,
+    travelerName: row.travelerId && !isCalledOff ? personOf(row.travelerId).displayName : null,
+    dropoff: dropoffOf(row),
+    position: position && isAtPickup ? { ...roundedPoint(position), ageMs: position.ageMs } : position,
+    eta: eta && isAtPickup ? { ...eta, polyline: null } : eta,
+    deliveredAt: row.deliveredAt?.toISOString() ?? null,
+  };
+}
