@@ -9,6 +9,7 @@ import zlib from "node:zlib";
 
 import { build } from "esbuild";
 
+import { buildRecipientPage } from "./build-recipient-page";
 import { iconFontFor } from "./icon-font";
 
 const root = path.resolve(import.meta.dirname, "..");
@@ -88,3 +89,6 @@ async function buildWebApp(): Promise<void> {
 const only = process.argv[2];
 if (only !== "web") await step("server", "apps/server", "dist/cli.js", buildServer);
 if (only !== "server") await step("web app", "apps/mobile", "dist/web/index.html", buildWebApp);
+await step("Recipient page", "apps/server/features/recipient", "dist/recipient/page.js", async () => {
+  await Promise.all((await buildRecipientPage(at("dist/recipient"))).map(precompress));
+});

@@ -6,9 +6,12 @@ import type { FastifyInstance } from "fastify";
 import type { Context } from "@server/context";
 import { webAppPath } from "@server/lib/asset-path";
 
+/** For a content policy. Another style can name any hosts for its tiles, sprites and glyphs. */
+export const mapHostsOf = (mapStyleUrl: string | undefined): string =>
+  mapStyleUrl ? ` https: ${new URL(mapStyleUrl).origin}` : "";
+
 function contentPolicy(mapStyleUrl: string | undefined): string {
-  // Another style can name any hosts for its tiles, sprites and glyphs.
-  const mapHosts = mapStyleUrl ? ` https: ${new URL(mapStyleUrl).origin}` : "";
+  const mapHosts = mapHostsOf(mapStyleUrl);
   return [
     "default-src 'self'",
     "style-src 'self' 'unsafe-inline'",

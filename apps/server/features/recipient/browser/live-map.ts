@@ -32,11 +32,12 @@ function framing({ dropoff, position, road }: MapData) {
 export async function openLiveMap(container: HTMLElement, first: MapData): Promise<(data: MapData) => void> {
   setWorkerUrl(fileUrl("map-worker.js"));
   await loadStylesheet(fileUrl("map.css"));
-  const isDark = matchMedia("(prefers-color-scheme: dark)").matches;
+  const darkMode = matchMedia("(prefers-color-scheme: dark)");
+  const styleUrl = (): string => container.dataset[darkMode.matches ? "dark" : "light"]!;
   const { bounds, options } = framing(first);
   const map = new MapLibre({
     container,
-    style: isDark ? container.dataset.dark : container.dataset.light,
+    style: styleUrl(),
     bounds,
     fitBoundsOptions: options,
     attributionControl: { compact: false },
@@ -60,7 +61,8 @@ export async function openLiveMap(container: HTMLElement, first: MapData): Promi
     if (isFollowing) map.fitBounds(bounds, { ...options, linear: true });
   }
 
-  map.once("style.load", () => {
+  darkMode.addEventListener("change", () => map.setStyle(styleUrl(), { diff: false }));
+  map.on("style.load", () => {
     map.addSource("road", { type: "geojson", data: roadOf(latest) });
     const stroke = (id: string, color: string, width: number) =>
       map.addLayer({
