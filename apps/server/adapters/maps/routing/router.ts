@@ -20,7 +20,6 @@ const FAILURES: Partial<Record<number, MapErrorCode>> = {
   171: "off_map",
   441: "no_route",
   442: "no_route",
-  443: "no_route",
 };
 
 export const routingFailure = (errorCode: number | undefined, cause: unknown): MapError =>
