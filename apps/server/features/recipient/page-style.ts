@@ -4,7 +4,7 @@ export const pageStyle = `
   color-scheme: light dark;
   --header: #0B57C2; --primary: #0B57C2; --on-primary: #fff; --page: #FCFBFF; --card: #EFF2FB; --line: #D5D9E6;
   --text: #191C21; --quiet: #4A5162; --good: #0A6B36; --bad: #B81D24; --warn: #FFE08F; --on-warn: #2A1E00;
-  --ground: #F1F2EE;
+  --ground: #EFF0EC;
 }
 @media (prefers-color-scheme: dark) {
   :root {

@@ -16,6 +16,7 @@ import { download } from "./download";
 import { type Manifest, makeCurrent, partsOf, readManifest, storeFolder } from "./map-store";
 import { isPublicRoad } from "./osm";
 import { readShapes } from "./read-shapes";
+import { unmappedTowns } from "./unmapped-towns";
 
 /** Raise this when the stored result changes shape, so that files are imported afresh. */
 const FORMAT = "1";
@@ -38,6 +39,7 @@ async function build(file: string, id: string, folder: string, report: OnProgres
     report(reportAt ? `read ${Math.round((100 * bytes) / size)}%` : "reading (1/4)");
     reportAt += REPORT_EVERY_BYTES;
   });
+  shapes.push(...unmappedTowns(shapes));
   const roadPoints = shapes.filter(isPublicRoad).flatMap(({ points }) => points);
   if (roadPoints.length === 0) throw new Error("it holds no roads");
 

@@ -1,15 +1,13 @@
 import { type Point, greatCircleKm } from "@tagalong/contract";
 
-import { type Shape, categoryOf, isPublicRoad, medianOf, middleOf, roadRank, settlementSize } from "../import/osm";
+import { type Shape, categoryOf, isPublicRoad, middleOf, roadRank, settlementSize } from "../import/osm";
 import type { Entry, Gazetteer, House } from "./gazetteer";
-import { groupBy } from "./group-by";
 import { indexPoints } from "./point-index";
 import { indexedWords } from "./words";
 
 const ROADSIDE_STEP_KM = 0.04;
 const ADDRESS_LOCALITY_KM = 0.4;
 const SETTLEMENT_KM = 12;
-const MIN_LOCALITY_ENTRIES = 5;
 const SAME_SPOT_KM = 0.2;
 
 /** Names the town at a point: as the addresses around it do, or else after the nearest settlement. */
@@ -32,16 +30,6 @@ function* pointsAlong(line: Point[]): Iterable<Point> {
     }
     untilNextKm -= lengthKm;
   }
-}
-
-/** Towns that addresses name but that have no point of their own, each placed among its streets. */
-function unmappedLocalities(entries: Entry[]): Entry[] {
-  const mapped = new Set(entries.filter(({ kind }) => kind === "area").map(({ name }) => name));
-  return [...groupBy(entries, ({ locality }) => locality)].flatMap(([name, members]) =>
-    name && !mapped.has(name) && members.length >= MIN_LOCALITY_ENTRIES
-      ? { kind: "area", name, ...medianOf(members) }
-      : [],
-  );
 }
 
 export function buildGazetteer(shapes: Shape[]): Gazetteer {
@@ -94,6 +82,5 @@ export function buildGazetteer(shapes: Shape[]): Gazetteer {
     const within = isArea && isArea !== "district" ? undefined : locality;
     entries.push({ kind: isArea ? "area" : "spot", name, locality: within, address, category, ...point });
   }
-  entries.push(...unmappedLocalities(entries));
   return { entries, houses: [...houses.values()], roadside: Float64Array.from(roadside) };
 }

@@ -16,12 +16,12 @@ export interface Palette {
 /** Quiet, so that the blue route and the green and red pins are the strongest colours on the map. */
 export const palettes: Record<"light" | "dark", Palette> = {
   light: {
-    ground: "#F1F2EE",
+    ground: "#EFF0EC",
     land: {
       park: "#D2EBD0",
       wood: "#C0E1C2",
       farm: "#EBF0DF",
-      homes: "#EFEFF1",
+      homes: "#ECEDF0",
       shops: "#F7EFE4",
       works: "#E7E7EE",
       campus: "#F2EBDA",
@@ -30,9 +30,9 @@ export const palettes: Record<"light" | "dark", Palette> = {
     building: ["#E0E0E4", "#D1D2D9"],
     roads: {
       highway: ["#FBD48B", "#E2B05C"],
-      major: ["#FFEDBD", "#E4CA8A"],
-      secondary: ["#FFFFFF", "#BAC0CD"],
-      minor: ["#FFFFFF", "#D0D4DE"],
+      major: ["#FFEDBD", "#DDBC6E"],
+      secondary: ["#FFFFFF", "#AAB2C2"],
+      minor: ["#FFFFFF", "#C9CEDA"],
       service: ["#FCFCFD", "#E0E2E8"],
     },
     path: "#A9BFA9",

@@ -70,7 +70,7 @@ function roadLayers({ roads, path, rail }: Palette): Layer[] {
         layout: { "line-cap": "round", "line-join": "round" },
         paint: {
           "line-color": roads[kind][extra],
-          "line-width": byZoom(10, far + 0.7 * extra, 14, middle + 1.5 * extra, 18, near + 2.5 * extra),
+          "line-width": byZoom(10, far + extra * Math.min(1.2, 2 * far), 14, middle + 1.5 * extra, 18, near + 2.5 * extra),
         },
       };
     };
