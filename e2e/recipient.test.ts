@@ -55,7 +55,10 @@ test("the Recipient follows the trip live, through a lost connection, until it i
 
 test("the state and the arrival time show with no script, on the smallest phone", async () => {
   const { delivery } = await tripUnderWay("Wolfeschlegelsteinhausenbergerdorff");
-  const page = await app.open(null, delivery.trackingUrl, { javaScriptEnabled: false, viewport: { width: 320, height: 568 } });
+  const page = await app.open(null, delivery.trackingUrl, {
+    javaScriptEnabled: false,
+    viewport: { width: 320, height: 568 },
+  });
   await page.getByRole("heading", { name: /Arriving in \d+ min/ }).waitFor();
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
 });

@@ -8,6 +8,7 @@ import { matchingRoutes, matchingTasks } from "./features/matching";
 import { noticeRoutes, noticeTasks } from "./features/notices";
 import { paymentRoutes, paymentTasks } from "./features/payments";
 import { photoRoutes, photoTasks } from "./features/photos";
+import { recipientRoutes } from "./features/recipient";
 import { reviewRoutes } from "./features/reviews";
 import { socialRoutes } from "./features/social";
 import { trackingRoutes, trackingTasks } from "./features/tracking";
@@ -23,6 +24,7 @@ export const featureRoutes: ((api: Api, context: Context) => void | Promise<void
   mapRoutes,
   deliveryRoutes,
   trackingRoutes,
+  recipientRoutes,
   chatRoutes,
   socialRoutes,
   paymentRoutes,

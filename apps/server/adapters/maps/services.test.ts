@@ -9,11 +9,17 @@ import { photonPlaces } from "./places/photon-places";
 import { remoteValhalla } from "./routing/remote-valhalla";
 import { createRouter } from "./routing/router";
 
-const [A, B] = [{ lat: 52.51467, lng: 13.23951 }, { lat: 52.51703, lng: 13.38885 }];
+const [A, B] = [
+  { lat: 52.51467, lng: 13.23951 },
+  { lat: 52.51703, lng: 13.38885 },
+];
 const UNAVAILABLE = { status: 503, code: "map_unavailable" };
 
 let service, maps, calls, answer;
-const json = (body, status = 200) => (response) => response.writeHead(status).end(JSON.stringify(body));
+const json =
+  (body, status = 200) =>
+  (response) =>
+    response.writeHead(status).end(JSON.stringify(body));
 
 beforeAll(async () => {
   service = await startStandIn((call, response) => {
@@ -30,7 +36,12 @@ afterAll(() => service.close());
 
 test("with outside services, nothing of the sample town is offered", () => {
   const style = `${service.url}/style.json`;
-  expect(maps.info).toMatchObject({ isSampleTown: false, bounds: null, suggestions: [], styleUrls: { light: style, dark: style } });
+  expect(maps.info).toMatchObject({
+    isSampleTown: false,
+    bounds: null,
+    suggestions: [],
+    styleUrls: { light: style, dark: style },
+  });
 });
 
 describe("Valhalla", () => {
@@ -47,19 +58,24 @@ describe("Valhalla", () => {
     expect(JSON.parse(calls[0].body).locations[0]).toMatchObject({ lat: A.lat, lon: A.lng, search_cutoff: 1000 });
   });
 
-  test.each([[171, "off_map"], [442, "no_route"], [170, "no_route"], [125, "map_unavailable"]])(
-    "its error %i means %s",
-    async (errorCode, code) => {
-      answer = json({ error_code: errorCode, error: "…", status_code: 400, status: "Bad Request" }, 400);
-      await expect(maps.router.route([A, B])).rejects.toMatchObject({ code });
-    },
-  );
+  test.each([
+    [171, "off_map"],
+    [442, "no_route"],
+    [170, "no_route"],
+    [125, "map_unavailable"],
+  ])("its error %i means %s", async (errorCode, code) => {
+    answer = json({ error_code: errorCode, error: "…", status_code: 400, status: "Bad Request" }, 400);
+    await expect(maps.router.route([A, B])).rejects.toMatchObject({ code });
+  });
 
   test("a leg is asked for once, but a failure is not remembered", async () => {
     answer = json(null, 500);
     await expect(maps.router.legs([[A, B]])).rejects.toMatchObject(UNAVAILABLE);
     answer = trip;
-    await maps.router.legs([[A, B], [A, B]]);
+    await maps.router.legs([
+      [A, B],
+      [A, B],
+    ]);
     expect(await maps.router.legs([[A, B]])).toEqual([{ distanceKm: 11.5, durationMin: 15 }]);
     expect(calls).toHaveLength(2);
   });
@@ -67,8 +83,20 @@ describe("Valhalla", () => {
 
 describe("Photon", () => {
   const found = (...all) =>
-    json({ features: all.map((properties) => ({ type: "Feature", properties, geometry: { type: "Point", coordinates: [A.lng, A.lat] } })) });
-  const stadium = { name: "Olympic Stadium", street: "Olympischer Platz", housenumber: "3", city: "Berlin", type: "house" };
+    json({
+      features: all.map((properties) => ({
+        type: "Feature",
+        properties,
+        geometry: { type: "Point", coordinates: [A.lng, A.lat] },
+      })),
+    });
+  const stadium = {
+    name: "Olympic Stadium",
+    street: "Olympischer Platz",
+    housenumber: "3",
+    city: "Berlin",
+    type: "house",
+  };
 
   test("the text goes as text, without the unit, which the label keeps", async () => {
     answer = found(stadium);

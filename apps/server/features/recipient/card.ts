@@ -18,7 +18,8 @@ const DOOR = icon("M12 3 2 12h3v8h5v-6h4v6h5v-8h3z");
 const PARCEL = icon("M12 2 3.5 6.2 12 10.4l8.5-4.2zM3 7.7v9.8l8.2 4.1v-9.9zm18 0-8.2 4v9.9l8.2-4.1z");
 
 /** The page's script fills in the time, as only the browser knows the Recipient's time zone. */
-const localTime = (lead: string, instant: string, withDate = false): Markup => html`<time datetime="${instant}" data-lead="${lead}" ${withDate && "data-dated"}></time>`;
+const localTime = (lead: string, instant: string, withDate = false): Markup =>
+  html`<time datetime="${instant}" data-lead="${lead}" ${withDate && "data-dated"}></time>`;
 
 function duration(minutes: number): string {
   const whole = Math.max(1, Math.round(minutes));
@@ -40,7 +41,10 @@ function wording({ state, travelerName, eta, deliveredAt }: RecipientView): [hea
         html`${traveler} has your item. ${localTime("Expected at", eta.arrivesAt)}`,
       ];
     case "delivered":
-      return ["Delivered", html`Your item has arrived. ${deliveredAt && localTime("Handed over on", deliveredAt, true)}`];
+      return [
+        "Delivered",
+        html`Your item has arrived. ${deliveredAt && localTime("Handed over on", deliveredAt, true)}`,
+      ];
     case "cancelled":
       return ["Cancelled", html`This delivery is not coming. Ask the person who sent you the link.`];
     case "expired":
@@ -65,7 +69,9 @@ function stepBar(step: number): Markup {
       ? html`<li class="reached" aria-current="step">${name}</li>`
       : html`<li class="${index < step && "reached"}">${name}</li>`,
   );
-  return html`<ol aria-label="Progress">${items}</ol>`;
+  return html`<ol aria-label="Progress">
+    ${items}
+  </ol>`;
 }
 
 function mapDataOf({ state, dropoff, position, eta }: RecipientView): MapData {
@@ -91,7 +97,8 @@ export function card(view: RecipientView): Markup {
     </div>
     ${lastSeen && html`<p class="notice">${lastSeen}</p>`} ${step !== undefined && stepBar(step)}
     <div class="facts">
-      ${travelerName && fact("", PARCEL, "Your Traveler", travelerName)} ${fact("door", DOOR, "Drop-off", dropoff.label)}
+      ${travelerName && fact("", PARCEL, "Your Traveler", travelerName)}
+      ${fact("door", DOOR, "Drop-off", dropoff.label)}
     </div>
     ${step !== undefined && state !== "delivered" && html`<p class="quiet hint">${hint}</p>`}
     <template id="traveler-pin"><div class="badge pin" role="img" aria-label="The Traveler">${PARCEL}</div></template>

@@ -11,10 +11,14 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const visit = ({ delivery }, suffix = "") => server.guest.inject({ url: new URL(delivery.trackingUrl).pathname + suffix });
+const visit = ({ delivery }, suffix = "") =>
+  server.guest.inject({ url: new URL(delivery.trackingUrl).pathname + suffix });
 const mapDataIn = ({ body }) => JSON.parse(/data-map="(.*?)"/.exec(body)[1].replaceAll("&#34;", '"'));
 const ping = ({ traveler, params }, point) =>
-  traveler.call(uploadPings, { params, body: [{ ...point, accuracyM: 5, recordedAt: server.clock.now().toISOString() }] });
+  traveler.call(uploadPings, {
+    params,
+    body: [{ ...point, accuracyM: 5, recordedAt: server.clock.now().toISOString() }],
+  });
 
 test.each([
   ["open", "Finding a Traveler", false],
@@ -34,7 +38,16 @@ test.each([
   expect(mapDataIn(page).position !== null).toBe(state === "in_transit");
 
   const { id, pickup, itemTitle, note, handoverCode } = scene.delivery;
-  const secrets = [id, pickup.label, `${pickup.lat},`, itemTitle, note, "Sample Shipper", "$", scene.traveler.identifier];
+  const secrets = [
+    id,
+    pickup.label,
+    `${pickup.lat},`,
+    itemTitle,
+    note,
+    "Sample Shipper",
+    "$",
+    scene.traveler.identifier,
+  ];
   for (const secret of secrets) expect(page.body).not.toContain(secret);
   expect(page.body.replace(/<style>.*<\/style>|<[^>]*>/gs, " ")).not.toContain(handoverCode);
 });
@@ -75,7 +88,8 @@ test("the link dies 48 hours after the Delivery closes, and then looks like one 
   server.clock.advance(1);
   const dead = await visit(scene);
   expect([dead.statusCode, dead.body]).toEqual([404, expect.stringContaining("This link no longer works")]);
-  for (const token of ["unknown", "%00", "'"]) expect((await server.guest.inject({ url: `/t/${token}` })).body).toBe(dead.body);
+  for (const token of ["unknown", "%00", "'"])
+    expect((await server.guest.inject({ url: `/t/${token}` })).body).toBe(dead.body);
 });
 
 test("a draft has no page", async () => {

@@ -24,11 +24,16 @@ async function fileOf(bytes) {
 beforeAll(async () => {
   dataDir = await mkdtemp(join(tmpdir(), "tagalong-import-"));
   web = await startStandIn(({ url }, response) => {
-    if (url.pathname === "/cut.osm.pbf") response.writeHead(200, { "content-length": 9999 }).write("x", () => response.destroy());
+    if (url.pathname === "/cut.osm.pbf")
+      response.writeHead(200, { "content-length": 9999 }).write("x", () => response.destroy());
     else if (url.pathname === "/town.osm.pbf") response.end(smallerTown);
     else response.writeHead(404).end();
   });
-  imported = await importMap({ dataDir, source: `${web.url}/town.osm.pbf?key=secret`, onProgress: (line) => progress.push(line) });
+  imported = await importMap({
+    dataDir,
+    source: `${web.url}/town.osm.pbf?key=secret`,
+    onProgress: (line) => progress.push(line),
+  });
 });
 afterAll(async () => {
   await web.close();
@@ -45,7 +50,11 @@ test("a map is downloaded with progress, and served from then on", async () => {
 
 test("the same content under another name is not imported again", async () => {
   const lines = [];
-  const { tiles } = await openMaps({ dataDir, mapFile: await fileOf(smallerTown), onProgress: (line) => lines.push(line) });
+  const { tiles } = await openMaps({
+    dataDir,
+    mapFile: await fileOf(smallerTown),
+    onProgress: (line) => lines.push(line),
+  });
   expect([tiles.mapId, lines]).toEqual([imported.id, []]);
 });
 

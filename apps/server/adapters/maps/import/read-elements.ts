@@ -42,16 +42,16 @@ export async function readElements(file: string, take: (element: Element, bytesR
   let [lastType, lastId] = [0, 0];
   // A failure of either stream surfaces in the loop below.
   const batches: AsyncIterable<Element[]> = pipeline(source, new GuardedParser(), () => {});
-    for await (const batch of batches) {
-      for (const element of batch) {
-        // The file's header comes through too, with no type.
-        if (!element.type) continue;
-        const type = TYPE_ORDER[element.type];
-        if (type < lastType || (type === lastType && element.id <= lastId)) {
-          throw new Error("it is not sorted by type and id. Sort it with: osmium sort FILE -o sorted.osm.pbf");
-        }
-        [lastType, lastId] = [type, element.id];
-        take(element, source.bytesRead);
+  for await (const batch of batches) {
+    for (const element of batch) {
+      // The file's header comes through too, with no type.
+      if (!element.type) continue;
+      const type = TYPE_ORDER[element.type];
+      if (type < lastType || (type === lastType && element.id <= lastId)) {
+        throw new Error("it is not sorted by type and id. Sort it with: osmium sort FILE -o sorted.osm.pbf");
       }
+      [lastType, lastId] = [type, element.id];
+      take(element, source.bytesRead);
     }
+  }
 }

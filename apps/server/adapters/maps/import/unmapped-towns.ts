@@ -9,5 +9,9 @@ export function unmappedTowns(shapes: Shape[]): Shape[] {
   const mapped = new Set(shapes.filter(({ tags }) => settlementSize(tags.place)).map(({ tags }) => tags.name));
   return [...groupBy(shapes, ({ tags }) => tags["addr:city"])]
     .filter(([name, members]) => name && !mapped.has(name) && members.length >= MIN_ADDRESSES)
-    .map(([name, members]) => ({ type: "point", tags: { place: "village", name }, points: [medianOf(members.map(middleOf))] }));
+    .map(([name, members]) => ({
+      type: "point",
+      tags: { place: "village", name },
+      points: [medianOf(members.map(middleOf))],
+    }));
 }

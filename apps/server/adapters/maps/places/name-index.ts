@@ -19,7 +19,7 @@ type Fits = Map<string, number>;
 
 const EXACT = 1;
 const BEGUN = 0.7;
-const MISSPELT = 0.55;
+const MISSPELT = 0.6;
 
 const isGeneric = (word: string): boolean => streetTypes.has(word) || directions.has(word) || word === "the";
 const typosAllowed = (word: string): number => (/\d/.test(word) || word.length < 4 ? 0 : word.length < 7 ? 1 : 2);
@@ -37,15 +37,17 @@ export function indexNames(entries: Entry[]): (reading: Reading) => NameMatch[] 
     return { name, telling, category, around };
   });
 
-  function fitsOf(typed: string, isLast: boolean): Fits {
+  function fitsOf(typed: string, isLast: boolean, isForgiving: boolean): Fits {
     const fits: Fits = new Map();
     const meanings = meaningsOf(typed);
     const isKnown = meanings.some((meaning) => vocabulary.has(meaning));
     if (isLast || (!isKnown && !/^\d+$/.test(typed))) {
       for (const word of vocabulary.atPrefix(typed).keys()) fits.set(word, BEGUN);
     }
-    if (!isKnown && fits.size === 0) {
-      for (const word of vocabulary.fuzzyGet(typed, typosAllowed(typed)).keys()) fits.set(word, MISSPELT);
+    if (isForgiving || (!isKnown && fits.size === 0)) {
+      for (const [word, [, typos]] of vocabulary.fuzzyGet(typed, typosAllowed(typed))) {
+        if (typos > 0 && !fits.has(word)) fits.set(word, MISSPELT / typos);
+      }
       for (let at = 1; at < typed.length && typosAllowed(typed); at++) {
         const swapped = typed.slice(0, at - 1) + typed[at] + typed[at - 1] + typed.slice(at + 1);
         if (vocabulary.has(swapped)) fits.set(swapped, MISSPELT);
@@ -85,7 +87,7 @@ export function indexNames(entries: Entry[]): (reading: Reading) => NameMatch[] 
     const missing = name.filter((_, index) => !found[index]);
     if (missing.length === name.length && !isByCategory) return undefined;
     if (strayDirection && missing.some((word) => directions.has(word))) return undefined;
-    const isWhole = telling.every((needed, index) => !needed || found[index] === EXACT || found[index] === MISSPELT);
+    const isWhole = telling.every((needed, index) => !needed || (found[index] && found[index] !== BEGUN));
     if (strays > 0 && !isWhole) return undefined;
     const endsAsStreet = name.some((word, index) => streetTypes.has(word) && found[index] === EXACT);
     return {
@@ -96,13 +98,19 @@ export function indexNames(entries: Entry[]): (reading: Reading) => NameMatch[] 
     };
   }
 
-  return ({ words, headLength }) => {
-    const typed = words.map((word, index) => fitsOf(word, index === words.length - 1));
+  function find({ words, headLength }: Reading, isForgiving: boolean): NameMatch[] {
+    const typed = words.map((word, index) => fitsOf(word, index === words.length - 1, isForgiving));
     const candidates = new Set<number>();
     // A generic word matches much of the map, so it brings candidates only when it comes first, as in "North Ave".
     for (const fits of typed.filter((_, index) => index === 0 || !meaningsOf(words[index]!).some(isGeneric))) {
       for (const word of fits.keys()) for (const at of vocabulary.get(word) ?? []) candidates.add(at);
     }
     return [...candidates].flatMap((at) => match(at, typed, headLength) ?? []);
+  }
+
+  return (reading) => {
+    const matches = find(reading, false);
+    // A slip can spell another real word, so that is suspected only when nothing matches.
+    return matches.length > 0 ? matches : find(reading, true);
   };
 }

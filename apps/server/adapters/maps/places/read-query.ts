@@ -44,7 +44,11 @@ function wordsOf(text: string): Reading {
 /** A number may be a house's, or part of a name such as 7-Eleven, so each reading is tried. */
 export function readingsOf(text: string): Reading[] {
   const withHouse = HOUSE_PATTERNS.flatMap((pattern) => {
-    const { number, rest = "", tail = "" } = pattern.exec(text.normalize("NFKC").trim().replace(/\s+/g, " "))?.groups ?? {};
+    const {
+      number,
+      rest = "",
+      tail = "",
+    } = pattern.exec(text.normalize("NFKC").trim().replace(/\s+/g, " "))?.groups ?? {};
     return number ? { house: { number: number.toUpperCase(), key: houseKey(number) }, ...wordsOf(rest + tail) } : [];
   });
   return [...withHouse, wordsOf(text)];

@@ -1,7 +1,7 @@
 import { type Place, type Point, greatCircleKm } from "@tagalong/contract";
 
-import { type Gazetteer, type House, labelOf, labelOfHouse } from "./gazetteer";
 import { groupBy } from "../group-by";
+import { type Gazetteer, type House, labelOf, labelOfHouse } from "./gazetteer";
 import { type NameMatch, indexNames } from "./name-index";
 import { type Reading, readingsOf, splitUnit } from "./read-query";
 import { houseKey } from "./words";

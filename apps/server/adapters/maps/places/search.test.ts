@@ -43,14 +43,17 @@ describe("on the sample town", () => {
   });
 
   test("field case: Apostrophes and accents", async () => {
-    for (const typed of ["cafe", "CAFÉ lumiere", "cafe\u0301"]) expect((await labels(typed))[0]).toMatch(/^Café Lumière/);
+    for (const typed of ["cafe", "CAFÉ lumiere", "cafe\u0301"])
+      expect((await labels(typed))[0]).toMatch(/^Café Lumière/);
     for (const typed of ["omalleys", "o’malley’s"]) expect((await labels(typed))[0]).toMatch(/^O'Malley's Hardware/);
   });
 
   test("the address stays in the list at every keystroke once its number is typed", async () => {
     const typed = "123 north high street apt 4, sampleton";
     for (let length = 3; length <= typed.length; length++) {
-      expect((await labels(typed.slice(0, length))).join("|"), typed.slice(0, length)).toContain("123 North High Street");
+      expect((await labels(typed.slice(0, length))).join("|"), typed.slice(0, length)).toContain(
+        "123 North High Street",
+      );
     }
   });
 
@@ -58,7 +61,7 @@ describe("on the sample town", () => {
     ["fifth ave", "5th Avenue"],
     ["saint annes", "St. Anne's Hospital"],
     ["markt st", "Market Street"],
-    ["little", undefined],
+    ["sagbrook terrace", "Sagebrook Terrace"],
     ["eiffel tower", undefined],
     ["central station zurich", undefined],
     ["10 downing street", undefined],
@@ -73,7 +76,10 @@ describe("on the sample town", () => {
   });
 
   test("among equals, the nearest comes first", async () => {
-    for (const near of [{ lat: 39.03, lng: -98.03 }, { lat: 38.97, lng: -97.98 }]) {
+    for (const near of [
+      { lat: 39.03, lng: -98.03 },
+      { lat: 38.97, lng: -97.98 },
+    ]) {
       const found = await maps.places.search("pharmacy", near);
       const distances = found.map((place) => greatCircleKm(near, place));
       expect(distances).toHaveLength(8);
@@ -82,7 +88,10 @@ describe("on the sample town", () => {
   });
 
   test("any text gets a list", async () => {
-    const piece = fc.oneof(fc.string({ unit: "binary" }), fc.constantFrom("123", " ", ",", "#", "apt", "n", "constructor"));
+    const piece = fc.oneof(
+      fc.string({ unit: "binary" }),
+      fc.constantFrom("123", " ", ",", "#", "apt", "n", "constructor"),
+    );
     await fc.assert(
       fc.asyncProperty(fc.array(piece), async (pieces) => (await labels(pieces.join(""))).length <= 8),
       { seed: 1, numRuns: 300 },
@@ -90,7 +99,10 @@ describe("on the sample town", () => {
   });
 
   test("strangers are told the street, never the house or the business", async () => {
-    for (const [typed, area] of [["123 north high street", "North High Street"], ["central library", "Market Street"]]) {
+    for (const [typed, area] of [
+      ["123 north high street", "North High Street"],
+      ["central library", "Market Street"],
+    ]) {
       const [place] = await maps.places.search(typed);
       expect(await maps.places.areaOf(place)).toBe(`${area}, Sampleton`);
     }

@@ -26,26 +26,39 @@ describe("on the sample town", () => {
 
   test("a one-way street is driven one way", async () => {
     const [west, east] = [await find("111 Tanner Street"), await find("171 Tanner Street")];
-    const [against, along] = await maps.router.legs([[west, east], [east, west]]);
+    const [against, along] = await maps.router.legs([
+      [west, east],
+      [east, west],
+    ]);
     expect(along.distanceKm).toBeCloseTo(greatCircleKm(west, east), 1);
     expect(against.distanceKm).toBeGreaterThan(along.distanceKm + 0.35);
   });
 
   test("the river is crossed by a bridge", async () => {
-    const [north, south] = [{ lat: 38.983, lng: -98.03 }, { lat: 38.974, lng: -98.028 }];
+    const [north, south] = [
+      { lat: 38.983, lng: -98.03 },
+      { lat: 38.974, lng: -98.028 },
+    ];
     expect((await maps.router.route([north, south])).distanceKm).toBeGreaterThan(4 * greatCircleKm(north, south));
   });
 
   test("a hop off the map has no cost, and a hop to the same place costs nothing", async () => {
     const { center } = maps.info;
-    const hops = [[center, { lat: 40, lng: -98 }], [center, { lat: -39, lng: 82 }], [center, center]];
+    const hops = [
+      [center, { lat: 40, lng: -98 }],
+      [center, { lat: -39, lng: 82 }],
+      [center, center],
+    ];
     expect(await maps.router.legs(hops)).toEqual([null, null, { distanceKm: 0, durationMin: 0 }]);
   });
 });
 
 test("with no road network, routing names the setting that it needs", async () => {
   const router = createRouter(await embeddedValhalla("/no/such/folder"));
-  const stops = [{ lat: 39, lng: -98 }, { lat: 39.01, lng: -98 }];
+  const stops = [
+    { lat: 39, lng: -98 },
+    { lat: 39.01, lng: -98 },
+  ];
   await expect(router.route(stops)).rejects.toMatchObject({ status: 503, message: NO_ROUTER });
 });
 

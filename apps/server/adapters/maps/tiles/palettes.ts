@@ -1,4 +1,4 @@
-import type { LandKind } from "./features";
+import type { LandKind } from "./layers";
 
 type Drive = "highway" | "major" | "secondary" | "minor" | "service";
 

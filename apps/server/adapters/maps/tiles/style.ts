@@ -6,7 +6,7 @@ import type {
 } from "@maplibre/maplibre-gl-style-spec";
 
 import type { Manifest } from "../import/map-store";
-import { MAX_ZOOM, type TileLayer } from "./features";
+import { MAX_ZOOM, type TileLayer } from "./layers";
 import { type Palette, palettes } from "./palettes";
 
 const CREDIT = '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">© OpenStreetMap</a>';
@@ -70,7 +70,14 @@ function roadLayers({ roads, path, rail }: Palette): Layer[] {
         layout: { "line-cap": "round", "line-join": "round" },
         paint: {
           "line-color": roads[kind][extra],
-          "line-width": byZoom(10, far + extra * Math.min(1.2, 2 * far), 14, middle + 1.5 * extra, 18, near + 2.5 * extra),
+          "line-width": byZoom(
+            10,
+            far + extra * Math.min(1.2, 2 * far),
+            14,
+            middle + 1.5 * extra,
+            18,
+            near + 2.5 * extra,
+          ),
         },
       };
     };

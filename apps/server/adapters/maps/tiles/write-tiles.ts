@@ -5,7 +5,7 @@ import GeoJSONVT, { type LegacyTile } from "geojson-vt";
 import vtPbf from "vt-pbf";
 
 import type { Shape } from "../import/osm";
-import { MAX_ZOOM, type TileFeature, featuresOf } from "./features";
+import { MAX_ZOOM, type TileFeature, featuresOf } from "./layers";
 import { tileFile } from "./tile-files";
 
 /** Draws every tile ahead of time, so that serving one is only reading a file. */
