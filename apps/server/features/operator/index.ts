@@ -1,1 +1,2 @@
 export { logOperatorAction } from "./action-log";
+export { operatorRoutes } from "./routes";

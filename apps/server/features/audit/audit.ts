@@ -1,0 +1,58 @@
+import { sql } from "kysely";
+
+import type { AuditReport } from "@tagalong/contract";
+
+import type { Database } from "@server/adapters/database";
+
+import { bookChecks } from "./book-checks";
+import { type Slice, compareHolds, comparePayouts } from "./gateway-checks";
+
+const PROBLEMS_NAMED = 20;
+const RECORDS_PER_SLICE = 50_000;
+
+type Check = AuditReport["checks"][number];
+
+async function countRecords(db: Database): Promise<AuditReport["counts"]> {
+  const count = async (table: string): Promise<number> => {
+    const { rows } = await sql<{ count: number }>`select count(*) from ${sql.table(table)}`.execute(db);
+    return rows[0]?.count ?? 0;
+  };
+  return {
+    postings: await count("postings"),
+    deliveries: await count("deliveries"),
+    gatewayRecords: (await count("gateway.holds")) + (await count("gateway.payouts")),
+  };
+}
+
+async function checkBooks(db: Database, name: string, query: string): Promise<Check> {
+  const { rows } = await sql<{ problem: string; total: number }>`
+    select problem, count(*) over () as total from (${sql.raw(query)}) as found
+    order by problem limit ${sql.lit(PROBLEMS_NAMED)}`.execute(db);
+  return { name, problemCount: rows[0]?.total ?? 0, problems: rows.map(({ problem }) => problem) };
+}
+
+async function checkGateway(db: Database, records: number): Promise<Check> {
+  const check: Check = { name: "The books agree with the gateway", problemCount: 0, problems: [] };
+  const of = 1 + Math.floor(records / RECORDS_PER_SLICE);
+  for (let index = 0; index < of; index += 1) {
+    const slice: Slice = { index, of };
+    const found = [...(await compareHolds(db, slice)), ...(await comparePayouts(db, slice))];
+    check.problemCount += found.length;
+    check.problems = [...check.problems, ...found].slice(0, PROBLEMS_NAMED);
+  }
+  return check;
+}
+
+/** Reads one snapshot and locks nothing, so it is exact while servers keep writing. */
+export function runAudit(db: Database): Promise<AuditReport> {
+  const snapshot = db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only");
+  return snapshot.execute(async (tx) => {
+    // Every check reads whole tables. With stale statistics, a nested loop would read one again for each row.
+    await sql`select set_config('enable_nestloop', 'off', true), set_config('jit', 'off', true)`.execute(tx);
+    const counts = await countRecords(tx);
+    const checks: Check[] = [];
+    for (const [name, query] of Object.entries(bookChecks)) checks.push(await checkBooks(tx, name, query));
+    checks.push(await checkGateway(tx, counts.gatewayRecords));
+    return { ok: checks.every(({ problemCount }) => problemCount === 0), counts, checks };
+  });
+}

@@ -1,0 +1,45 @@
+import type { Person } from "@tagalong/contract";
+
+import type { Database, DeliveryRow } from "@server/adapters/database";
+import { loadPeople } from "@server/features/users";
+import { ApiError } from "@server/lib/errors";
+
+type Parties = Pick<DeliveryRow, "shipperId" | "travelerId">;
+type CaseRow = Parties & Pick<DeliveryRow, "itemTitle" | "feeCents"> & { deliveryId: string };
+
+const isParty = (row: Parties, userId: string): boolean => userId === row.shipperId || userId === row.travelerId;
+
+export function requireOutsider(row: Parties, operatorId: string): void {
+  if (isParty(row, operatorId)) {
+    throw new ApiError(403, "own_case", "Another operator must decide a case that you are part of");
+  }
+}
+
+interface CaseSummary {
+  deliveryId: string;
+  itemTitle: string;
+  feeCents: number;
+  shipper: Person;
+  traveler: Person | null;
+  isOwnCase: boolean;
+}
+
+/** Loads the parties of all the rows at once, and returns a function that sums up each row. */
+export async function caseSummaries(
+  db: Database,
+  operatorId: string,
+  rows: CaseRow[],
+): Promise<(row: CaseRow) => CaseSummary> {
+  const person = await loadPeople(
+    db,
+    rows.flatMap(({ shipperId, travelerId }) => [shipperId, travelerId]),
+  );
+  return (row) => ({
+    deliveryId: row.deliveryId,
+    itemTitle: row.itemTitle,
+    feeCents: row.feeCents,
+    shipper: person(row.shipperId),
+    traveler: row.travelerId ? person(row.travelerId) : null,
+    isOwnCase: isParty(row, operatorId),
+  });
+}

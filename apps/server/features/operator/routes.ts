@@ -1,0 +1,59 @@
+import { Readable } from "node:stream";
+
+import {
+  JOURNAL_CSV_PATH,
+  auditBooks,
+  getDisputeCase,
+  listDisputes,
+  listOperatorActions,
+  listStuckPayments,
+  resolveDisputeCase,
+  retryStuckPayment,
+  writeOffStuckPayment,
+} from "@tagalong/contract";
+
+import type { Context } from "@server/context";
+import { runAudit } from "@server/features/audit";
+import type { Api } from "@server/http/api";
+import { notFound } from "@server/lib/errors";
+
+import { listActions, logOperatorAction } from "./action-log";
+import { decideCase, disputeQueue, readCase } from "./disputes";
+import { journalCsv } from "./journal-csv";
+import { retryStuck, stuckQueue, writeOffStuck } from "./stuck-payments";
+
+export function operatorRoutes(api: Api, context: Context): void {
+  const { db, clock } = context;
+
+  api.route(listDisputes, ({ viewer, query }) => disputeQueue(db, viewer.id, query));
+  api.route(getDisputeCase, ({ viewer, params }) => readCase(context, viewer.id, params.id));
+  api.route(resolveDisputeCase, async ({ viewer, params, body }) => {
+    await decideCase(context, viewer.id, params.id, body);
+    return readCase(context, viewer.id, params.id);
+  });
+
+  api.route(listStuckPayments, ({ viewer, query }) => stuckQueue(db, viewer.id, query));
+  api.route(retryStuckPayment, ({ viewer, params }) => retryStuck(context, viewer.id, params.id));
+  api.route(writeOffStuckPayment, ({ viewer, params, body }) =>
+    writeOffStuck(context, viewer.id, params.id, body.reason),
+  );
+
+  api.route(listOperatorActions, ({ query }) => listActions(db, query));
+
+  api.route(auditBooks, async ({ viewer }) => {
+    const report = await runAudit(db);
+    const detail = report.ok ? "No problems" : "It found problems";
+    await logOperatorAction(db, clock.now(), { operatorId: viewer.id, action: "Ran the audit", detail });
+    return report;
+  });
+
+  const schema = { summary: "The whole journal, as CSV", tags: ["operator"] };
+  api.fastify.get(JOURNAL_CSV_PATH, { config: { access: "operator" }, schema }, async ({ viewer }, reply) => {
+    if (!viewer) throw notFound();
+    await logOperatorAction(db, clock.now(), { operatorId: viewer.id, action: "Exported the journal" });
+    return reply
+      .type("text/csv; charset=utf-8")
+      .header("content-disposition", 'attachment; filename="journal.csv"')
+      .send(Readable.from(journalCsv(db), { objectMode: false }));
+  });
+}
