@@ -6,6 +6,7 @@ import { feedRoutes } from "./features/feed";
 import { mapRoutes } from "./features/maps";
 import { matchingRoutes, matchingTasks } from "./features/matching";
 import { noticeRoutes, noticeTasks } from "./features/notices";
+import { operatorRoutes } from "./features/operator";
 import { paymentRoutes, paymentTasks } from "./features/payments";
 import { photoRoutes, photoTasks } from "./features/photos";
 import { recipientRoutes } from "./features/recipient";
@@ -28,6 +29,7 @@ export const featureRoutes: ((api: Api, context: Context) => void | Promise<void
   chatRoutes,
   socialRoutes,
   paymentRoutes,
+  operatorRoutes,
   matchingRoutes,
   reviewRoutes,
   feedRoutes,

@@ -104,7 +104,7 @@ export async function decideCase(
   await context.db.transaction().execute(async (tx) => {
     const now = context.clock.now();
     await findCase(tx, operatorId, deliveryId);
-    await resolveDispute(tx, now, deliveryId, { ...resolution, operatorId });
+    await resolveDispute(tx, now, { ...resolution, deliveryId, operatorId });
     await logOperatorAction(tx, now, { operatorId, action: "Resolved a dispute", targetId: deliveryId, detail });
   });
   await advancePayment(context, deliveryId);

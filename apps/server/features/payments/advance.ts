@@ -1,15 +1,13 @@
-import { sql } from "kysely";
-import pMap from "p-map";
-
-import { SECOND, after } from "@tagalong/contract";
+import { SECOND } from "@tagalong/contract";
 
 import type { PaymentRow, Transaction } from "@server/adapters/database";
 import type { GatewayReply, PaymentGateway } from "@server/adapters/payment-gateway";
 import type { Context, DueTask } from "@server/context";
 
 import { lookUpAuthorization } from "./authorization";
+import { workOnDue } from "./claim-due";
 import { endEntries } from "./entries";
-import { ASK_AGAIN_MS, askGateway } from "./gateway-calls";
+import { askGateway } from "./gateway-calls";
 import { afterDecline, keyOf, noFailure } from "./payment-plan";
 import { lockAgain, postFor, savePayment } from "./payment-rows";
 
@@ -72,23 +70,12 @@ export async function advancePayment(context: Context, deliveryId: string): Prom
   for (const payment of open) await carryOutIntents(context, payment);
 }
 
-async function advanceDuePayments(context: Context): Promise<number> {
-  const { db, clock } = context;
-  const now = clock.now();
-  const due = db.selectFrom("payments").select("id").where("dueAt", "<=", now).orderBy("dueAt").limit(32);
-  const claimed = await db
-    .updateTable("payments")
-    .set({ dueAt: after(now, ASK_AGAIN_MS) })
-    .where(sql<boolean>`id = any(array(${due.forUpdate().skipLocked()}))`)
-    .returningAll()
-    .execute();
-
+function advanceDuePayments(context: Context): Promise<number> {
   const openIntent = (payment: PaymentRow): Promise<PaymentRow> =>
-    db.transaction().execute(async (tx) => savePayment(tx, clock.now(), await lockAgain(tx, payment)));
-  const advance = async (payment: PaymentRow): Promise<void> =>
-    carryOutIntents(context, payment.intent ? payment : await openIntent(payment));
-  await pMap(claimed, advance, { concurrency: 4, stopOnError: false });
-  return claimed.length;
+    context.db.transaction().execute(async (tx) => savePayment(tx, context.clock.now(), await lockAgain(tx, payment)));
+  return workOnDue(context, "payments", async (payment) =>
+    carryOutIntents(context, payment.intent ? payment : await openIntent(payment)),
+  );
 }
 
 export const duePayments: DueTask = { name: "advance payments", everyMs: 2 * SECOND, run: advanceDuePayments };

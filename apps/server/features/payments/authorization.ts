@@ -1,6 +1,6 @@
 import { MINUTE, after } from "@tagalong/contract";
 
-import type { PaymentRow, Transaction } from "@server/adapters/database";
+import type { PaymentRow } from "@server/adapters/database";
 import type { GatewayReply } from "@server/adapters/payment-gateway";
 import type { Context } from "@server/context";
 
@@ -29,7 +29,7 @@ export async function lookUpAuthorization(context: Context, asked: PaymentRow): 
   const reply = await askGateway(context, () => context.gateway.lookUp(keyOf(asked)));
   if (reply === "unknown" || (!reply && now < after(asked.createdAt, LOOK_UP_FOR_MS))) return null;
 
-  return context.db.transaction().execute(async (tx: Transaction) => {
+  return context.db.transaction().execute(async (tx) => {
     const payment = await lockAgain(tx, asked);
     if (payment.state !== "authorizing") return null;
     const neverArrived = { ...payment, ...answered, state: "refused", failure: "timeout" } as const;

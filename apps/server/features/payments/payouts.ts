@@ -1,6 +1,3 @@
-import { sql } from "kysely";
-import pMap from "p-map";
-
 import { type LedgerEntry, SECOND, after, formatCents } from "@tagalong/contract";
 
 import type { PayoutRow, Transaction } from "@server/adapters/database";
@@ -8,6 +5,7 @@ import type { Context, DueTask } from "@server/context";
 import { notify } from "@server/features/notices";
 import { ApiError } from "@server/lib/errors";
 
+import { workOnDue } from "./claim-due";
 import { addPendingEntry, selectEntries, toLedgerEntry } from "./entries";
 import { ASK_AGAIN_MS, askGateway } from "./gateway-calls";
 import { post } from "./journal";
@@ -28,7 +26,7 @@ async function recordIntent(tx: Transaction, now: Date, request: PayoutRequest):
     const message = `You have ${formatCents(wallet.availableCents)} available`;
     throw new ApiError(409, "balance_too_low", message, { amountCents: message });
   }
-  const payout = { ...request, payoutMethodId: wallet.payoutMethodId, dueAt: after(now, ASK_AGAIN_MS) };
+  const payout = { ...request, payoutMethodId: wallet.payoutMethodId, dueAt: after(now, ASK_AGAIN_MS), createdAt: now };
   await addPendingEntry(tx, now, { ...request, deliveryId: null, type: "payout" });
   await tx.insertInto("payouts").values(payout).execute();
   await post(tx, now, { kind: "payout", payoutId: id, userId, cents: amountCents });
@@ -69,20 +67,7 @@ export async function payOut(context: Context, request: PayoutRequest): Promise<
   return toLedgerEntry(await selectEntries(db).where("id", "=", payout.id).executeTakeFirstOrThrow());
 }
 
-async function finishPayouts(context: Context): Promise<number> {
-  const now = context.clock.now();
-  const due = context.db.selectFrom("payouts").select("id").where("dueAt", "<=", now).orderBy("dueAt").limit(32);
-  const claimed = await context.db
-    .updateTable("payouts")
-    .set({ dueAt: after(now, ASK_AGAIN_MS) })
-    .where(sql<boolean>`id = any(array(${due.forUpdate().skipLocked()}))`)
-    .returningAll()
-    .execute();
-  await pMap(claimed, (payout) => carryOut(context, payout, { tellUser: true }), {
-    concurrency: 4,
-    stopOnError: false,
-  });
-  return claimed.length;
-}
+const finishPayouts = (context: Context): Promise<number> =>
+  workOnDue(context, "payouts", (payout) => carryOut(context, payout, { tellUser: true }));
 
 export const duePayouts: DueTask = { name: "finish payouts", everyMs: 5 * SECOND, run: finishPayouts };

@@ -64,7 +64,8 @@ create table payouts (
   user_id uuid not null references users,
   amount_cents bigint not null,
   payout_method_id text,
-  due_at timestamptz
+  due_at timestamptz,
+  created_at timestamptz not null
 );
 create index payouts_due on payouts (due_at) where due_at is not null;
 

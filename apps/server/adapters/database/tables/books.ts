@@ -86,7 +86,14 @@ export interface BookTables {
     createdAt: Date;
   };
   /** A payout's intent. The id is its entry's and its idempotency key. Method and time go once it is answered. */
-  payouts: { id: string; userId: string; amountCents: number; payoutMethodId: string | null; dueAt: Date | null };
+  payouts: {
+    id: string;
+    userId: string;
+    amountCents: number;
+    payoutMethodId: string | null;
+    dueAt: Date | null;
+    createdAt: Date;
+  };
   postings: Record<Account, Generated<number>> & {
     id: Generated<number>;
     postedAt: Date;
