@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 
 import { Root } from "@/app/root";
 
+import "@/features/tracking";
 import "@/lib/animated";
 
 registerRootComponent(Root);

@@ -1,7 +1,9 @@
 import { useKeepMeFresh } from "@/features/auth";
+import { useTracking } from "@/features/tracking";
 
 /** What runs for as long as someone is signed in, whichever screen shows. */
 export function Services() {
   useKeepMeFresh();
+  useTracking();
   return null;
 }

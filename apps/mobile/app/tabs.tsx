@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { type BottomTabHeaderProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { Header } from "@/components/screens";
+import { MyJobs } from "@/features/jobs";
 import { ShipperHome } from "@/features/requests";
 import type { TabParams } from "@/lib/navigation";
 
@@ -30,6 +31,7 @@ export function Tabs() {
       tabBar={(props) => <RoleTabBar {...props} />}
     >
       <Tab.Screen name="Home" component={ShipperHome} options={{ title: "My deliveries" }} />
+      <Tab.Screen name="MyJobs" component={MyJobs} options={{ title: "My jobs" }} />
     </Tab.Navigator>
   );
 }

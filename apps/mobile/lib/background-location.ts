@@ -1,7 +1,9 @@
-import { PING_INTERVAL_MS } from "@tagalong/contract";
+import { Linking } from "react-native";
+
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
-import { Linking } from "react-native";
+
+import { PING_INTERVAL_MS } from "@tagalong/contract";
 
 import type { LocationAccess } from "./location-access";
 import { type Fix, toFix } from "./position-fix";

@@ -1,5 +1,6 @@
-import type { Point } from "@tagalong/contract";
 import { Linking, Platform } from "react-native";
+
+import type { Point } from "@tagalong/contract";
 
 /** By coordinates, since another map may read the address differently. Android lets the person choose the app. */
 export const openDirections = ({ lat, lng }: Point): Promise<void> =>

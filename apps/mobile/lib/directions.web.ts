@@ -1,5 +1,6 @@
-import type { Point } from "@tagalong/contract";
 import { Linking } from "react-native";
+
+import type { Point } from "@tagalong/contract";
 
 /** Opens Google Maps: the app where a phone has it, else a new tab. */
 export const openDirections = ({ lat, lng }: Point): Promise<void> =>

@@ -27,7 +27,6 @@ export type StackParams = {
   Wallet: undefined;
   PayoutMethod: undefined;
   Settings: undefined;
-  LocationExplainer: undefined;
   OperatorDesk: undefined;
   OperatorCase: { id: string };
 };
@@ -71,7 +70,6 @@ export const paths: NonNullable<LinkingOptions<StackParams>["config"]> = {
     Wallet: "profile/wallet",
     PayoutMethod: "payout-method",
     Settings: "settings",
-    LocationExplainer: "location",
     OperatorDesk: "operator",
     OperatorCase: "operator/cases/:id",
   },

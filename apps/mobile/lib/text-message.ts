@@ -1,5 +1,6 @@
-import * as SMS from "expo-sms";
 import { Share } from "react-native";
+
+import * as SMS from "expo-sms";
 
 /** Opens the phone's composer, where the person picks the number. A device that cannot text gets the share sheet. */
 export async function composeText(message: string): Promise<"handed-over" | "copied"> {

@@ -68,7 +68,7 @@ async function removeTrip(queue: OpenQueue, deliveryId: string): Promise<void> {
 export const queuedTrips = (): Promise<string[]> => withQueue(async ({ trips }) => Object.keys(trips));
 
 export const carriedTrips = (): Promise<string[]> =>
-  withQueue(async ({ trips }) => Object.keys(trips).filter((id) => trips[id].isCarrying));
+  withQueue(async ({ trips }) => Object.keys(trips).filter((id) => trips[id]?.isCarrying));
 
 /** True if the trip is new. Its first fix is then kept at once. */
 export const openTrip = (deliveryId: string): Promise<boolean> =>
@@ -96,7 +96,8 @@ export const enqueue = (fixes: Ping[], spacingMs: number): Promise<boolean> =>
   withQueue(async (queue) => {
     const pings = thinFixes(fixes, queue.lastKeptAt, spacingMs);
     const carried = Object.entries(queue.trips).filter(([, trip]) => trip.isCarrying);
-    if (pings.length === 0 || carried.length === 0) return false;
+    const newest = pings.at(-1);
+    if (!newest || carried.length === 0) return false;
 
     const pages = new Map<string, Ping[]>();
     for (const [deliveryId, trip] of carried) {
@@ -108,7 +109,7 @@ export const enqueue = (fixes: Ping[], spacingMs: number): Promise<boolean> =>
         trip.recorded++;
       }
     }
-    queue.lastKeptAt = Date.parse(pings[pings.length - 1].recordedAt);
+    queue.lastKeptAt = Date.parse(newest.recordedAt);
     await queue.save([...pages].map(([key, page]) => [key, JSON.stringify(page)]));
     return true;
   });

@@ -41,7 +41,7 @@ export function flushPings(): Promise<void> {
 
 async function recordFixes(fixes: Fix[], spacingMs = PING_INTERVAL_MS): Promise<void> {
   const usable = fixes.filter(isUsable);
-  if (usable.length > 0) useTracker.setState({ lastFix: usable[usable.length - 1] });
+  if (usable.length > 0) useTracker.setState({ lastFix: usable.at(-1) });
   const isQueued = await enqueue(usable, spacingMs);
   await (isQueued || fixes.length === 0 ? flushPings() : matchFixesToTrips({ start: false }));
 }

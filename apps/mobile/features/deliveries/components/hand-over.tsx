@@ -19,7 +19,7 @@ export function HandOver({ delivery }: { delivery: Delivery }) {
   const { photo, takePhoto } = useProofPhoto();
   const handOver = useHandOver(delivery.id);
 
-  const incomplete = handoverInput.shape.code.safeParse(code).error?.issues[0].message;
+  const incomplete = handoverInput.shape.code.safeParse(code).error?.issues[0]?.message;
   const isWrong = hasCode(handOver.error, "wrong_code");
 
   function submit() {

@@ -25,7 +25,13 @@ export function HandoverCode({ code }: { code: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: space.gap },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.gap,
+  },
   code: {
     fontWeight: "700",
     fontVariant: ["tabular-nums"],

@@ -34,7 +34,10 @@ function StageBar({ reached }: { reached: number }) {
   return (
     <View style={styles.bar}>
       {USUAL_COURSE.map((state, stage) => (
-        <View key={state} style={[styles.stage, { backgroundColor: stage <= reached ? done : colors.surfaceVariant }]} />
+        <View
+          key={state}
+          style={[styles.stage, { backgroundColor: stage <= reached ? done : colors.surfaceVariant }]}
+        />
       ))}
     </View>
   );

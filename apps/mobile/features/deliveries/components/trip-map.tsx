@@ -2,7 +2,7 @@ import { useWindowDimensions } from "react-native";
 
 import { type Delivery, type Point, type Progress, decodeLine } from "@tagalong/contract";
 
-import { MapCanvas, type MapCanvasProps, type MapPin } from "@/components/map";
+import { MapCanvas, type MapLine, type MapPin } from "@/components/map";
 import { useRoadRoute } from "@/features/places";
 
 /** Large text gets the room that the map gives up. */
@@ -25,7 +25,7 @@ export function TripMap({ delivery: { id, state, pickup, dropoff }, traveler, tr
   const polyline = eta ? eta.polyline : road.data?.polyline;
   const way = polyline ? decodeLine(polyline) : [(eta && traveler) || pickup, dropoff];
 
-  const lines: NonNullable<MapCanvasProps["lines"]>[number][] = [];
+  const lines: MapLine[] = [];
   if (isTravelled) lines.push({ id: "trail", points: trail, tone: "trail" });
   if (eta || (!isTravelled && !road.isLoading)) {
     lines.push({ id: "way", points: way, tone: polyline ? "route" : "estimate" });

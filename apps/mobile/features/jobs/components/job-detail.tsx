@@ -59,7 +59,9 @@ export function JobDetail({ route: { params } }: ScreenProps<"JobDetail">) {
       onPress: () => navigation.goBack(),
     };
     const message = "Another Traveler took it, or it was withdrawn.";
-    return <EmptyState icon="package-variant-closed-remove" title={messages.jobGone} message={message} action={action} />;
+    return (
+      <EmptyState icon="package-variant-closed-remove" title={messages.jobGone} message={message} action={action} />
+    );
   }
 
   const footer = !isLapsed && (

@@ -2,7 +2,7 @@ import { useLayoutEffect, useState } from "react";
 
 import { useNavigation } from "@react-navigation/native";
 
-import { EmptyState, HeaderButton, PagedList, Screen, } from "@/components/screens";
+import { EmptyState, HeaderButton, PagedList, Screen } from "@/components/screens";
 import { DeliveryCard, TopTabs } from "@/components/ui";
 
 import { useMyJobs } from "../api/list-my-jobs";
@@ -28,7 +28,12 @@ export function MyJobs() {
   const findJobs = { label: "Find jobs", onPress: () => navigation.navigate("Tabs", { screen: "Home" }) };
   const empty =
     group === "active" ? (
-      <EmptyState icon="briefcase-outline" title="No jobs in hand" message="Accept one near you, or along a route." action={findJobs} />
+      <EmptyState
+        icon="briefcase-outline"
+        title="No jobs in hand"
+        message="Accept one near you, or along a route."
+        action={findJobs}
+      />
     ) : (
       <EmptyState icon="history" title="No past jobs" message="Jobs that you finish will be listed here." />
     );

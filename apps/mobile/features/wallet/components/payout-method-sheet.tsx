@@ -24,7 +24,7 @@ interface PayoutMethodSheetProps {
 }
 
 export function PayoutMethodSheet({ visible, onDismiss, onSaved, reason }: PayoutMethodSheetProps) {
-  const [token, setToken] = useState(options[0].value);
+  const [token, setToken] = useState<string>(testBanks[0].token);
   const save = useSetPayoutMethod();
   const footer = (
     <ActionBar>

@@ -1,0 +1,3 @@
+export { JobDetail } from "./components/job-detail";
+export { MyJobs } from "./components/my-jobs";
+export { useAcceptGate } from "./hooks/use-accept-gate";
