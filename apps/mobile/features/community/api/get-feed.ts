@@ -1,0 +1,14 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+
+import { getFeed } from "@tagalong/contract";
+
+import { communityKey } from "@/features/reviews";
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+import { pagedQuery } from "@/lib/react-query";
+
+export const useFeed = () =>
+  useInfiniteQuery({
+    ...pagedQuery(communityKey("feed"), (cursor, signal) => call(getFeed, { query: { cursor }, signal })),
+    ...useWhileFocused(),
+  });

@@ -1,0 +1,16 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+
+import { type Circle, listPeople } from "@tagalong/contract";
+
+import { communityKey } from "@/features/reviews";
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+import { pagedQuery } from "@/lib/react-query";
+
+export const useCircle = (circle: Circle) =>
+  useInfiniteQuery({
+    ...pagedQuery(communityKey("circle", circle), (cursor, signal) =>
+      call(listPeople, { query: { circle, cursor }, signal }),
+    ),
+    ...useWhileFocused(),
+  });

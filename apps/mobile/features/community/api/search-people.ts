@@ -1,0 +1,16 @@
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+
+import { searchPeople } from "@tagalong/contract";
+
+import { communityKey } from "@/features/reviews";
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+import { pagedQuery } from "@/lib/react-query";
+
+export const usePeopleNamed = (q: string) =>
+  useInfiniteQuery({
+    ...pagedQuery(communityKey("search", q), (cursor, signal) => call(searchPeople, { query: { q, cursor }, signal })),
+    ...useWhileFocused(),
+    placeholderData: keepPreviousData,
+    meta: { persist: false },
+  });

@@ -1,0 +1,2 @@
+export { Community } from "./components/community";
+export { FindPeople } from "./components/find-people";

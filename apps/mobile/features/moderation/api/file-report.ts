@@ -1,0 +1,11 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { type CallOf, fileReport } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+export const useFileReport = () =>
+  useMutation({
+    mutationFn: (body: CallOf<typeof fileReport>["body"]) => call(fileReport, { body }),
+    meta: { inlineErrors: true },
+  });

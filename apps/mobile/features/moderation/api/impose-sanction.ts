@@ -1,0 +1,16 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { type ModerationTarget, hideReview, suspendUser } from "@tagalong/contract";
+
+import { refreshCommunity } from "@/features/reviews";
+import { call } from "@/lib/api";
+
+export const useImposeSanction = (target: ModerationTarget, id: string) =>
+  useMutation({
+    mutationFn: ({ reason }: { reason: string }) =>
+      target === "user"
+        ? call(suspendUser, { params: { id }, body: { reason } })
+        : call(hideReview, { params: { id }, body: { reason, part: target } }),
+    onSuccess: () => void refreshCommunity(),
+    meta: { inlineErrors: true },
+  });

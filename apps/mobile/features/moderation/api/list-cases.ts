@@ -1,0 +1,24 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+
+import { listHidden, listReports, listSuspensions } from "@tagalong/contract";
+
+import { communityKey } from "@/features/reviews";
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+import { pagedQuery } from "@/lib/react-query";
+
+export const useReports = () =>
+  useInfiniteQuery({
+    ...pagedQuery(communityKey("reports"), (cursor, signal) => call(listReports, { query: { cursor }, signal })),
+    ...useWhileFocused(),
+    meta: { persist: false },
+  });
+
+export const useSanctions = (kind: "hidden" | "suspended") =>
+  useInfiniteQuery({
+    ...pagedQuery(communityKey("sanctions", kind), (cursor, signal) =>
+      call(kind === "hidden" ? listHidden : listSuspensions, { query: { cursor }, signal }),
+    ),
+    ...useWhileFocused(),
+    meta: { persist: false },
+  });

@@ -1,0 +1,15 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { type Sanction, liftSuspension, restoreReview } from "@tagalong/contract";
+
+import { refreshCommunity } from "@/features/reviews";
+import { call } from "@/lib/api";
+
+export const useUndoSanction = () =>
+  useMutation({
+    mutationFn: ({ target, targetId: id }: Sanction) =>
+      target === "user"
+        ? call(liftSuspension, { params: { id } })
+        : call(restoreReview, { params: { id }, body: { part: target } }),
+    onSuccess: refreshCommunity,
+  });

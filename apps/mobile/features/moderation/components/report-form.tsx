@@ -1,0 +1,74 @@
+import { useForm } from "react-hook-form";
+
+import { zodResolver } from "@hookform/resolvers/zod";
+import { StackActions, useNavigation } from "@react-navigation/native";
+
+import { MAX_NOTE_LENGTH, reportInput, reportReasonSchema } from "@tagalong/contract";
+
+import { ActionBar, ScrollScreen } from "@/components/screens";
+import { ChoiceField, FormError, IconLine, Pill } from "@/components/ui";
+import { CountedField } from "@/features/reviews";
+import { useLeaveGuard } from "@/hooks/use-leave-guard";
+import { showServerError } from "@/lib/forms";
+import { useMe } from "@/lib/session";
+import { toast } from "@/lib/toast";
+
+import { useFileReport } from "../api/file-report";
+import { REASON_LABELS, TARGET_WORDS } from "../words";
+import { type TargetProps, withTarget } from "./with-target";
+
+const REASONS = reportReasonSchema.options.map((value) => ({ value, label: REASON_LABELS[value] }));
+
+function ReportForm({ target, id }: TargetProps) {
+  const me = useMe();
+  const navigation = useNavigation();
+  const filing = useFileReport();
+  const form = useForm({ resolver: zodResolver(reportInput), defaultValues: { note: "" } });
+  const leave = useLeaveGuard(Boolean(form.formState.dirtyFields.note));
+  const { noun, sanction } = TARGET_WORDS[target];
+
+  const send = form.handleSubmit((grounds) =>
+    filing.mutate(
+      { ...grounds, target, targetId: id },
+      {
+        onSuccess: () => {
+          toast.info("Report sent. An operator will look at it.");
+          leave(navigation.goBack);
+        },
+        onError: (error) => showServerError(form, error),
+      },
+    ),
+  );
+
+  return (
+    <ScrollScreen
+      footer={
+        <ActionBar>
+          <Pill mode="outlined" label="Cancel" onPress={navigation.goBack} />
+          <Pill label="Send report" busy={filing.isPending} onPress={send} />
+        </ActionBar>
+      }
+    >
+      {me.isOperator && (
+        <Pill
+          mode="tonal"
+          icon="shield-account-outline"
+          label={`${sanction} as an operator`}
+          onPress={() => navigation.dispatch(StackActions.replace("Sanction", { kind: target, id }))}
+        />
+      )}
+      <ChoiceField
+        control={form.control}
+        name="reason"
+        label={`Why are you reporting this ${noun}?`}
+        layout="rows"
+        options={REASONS}
+      />
+      <CountedField control={form.control} name="note" label="Details" max={MAX_NOTE_LENGTH} />
+      <FormError control={form.control} />
+      <IconLine icon="lock-outline">Only operators see who sent a report.</IconLine>
+    </ScrollScreen>
+  );
+}
+
+export const ReportScreen = withTarget(ReportForm);

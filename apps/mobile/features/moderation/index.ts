@@ -1,0 +1,3 @@
+export { ModerationPanel } from "./components/moderation-panel";
+export { ReportScreen } from "./components/report-form";
+export { SanctionScreen } from "./components/sanction-form";

@@ -1,0 +1,14 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { getProfile } from "@tagalong/contract";
+
+import { communityKey } from "@/features/reviews";
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+
+export const useProfile = (id: string) =>
+  useQuery({
+    queryKey: communityKey("profile", id),
+    queryFn: ({ signal }) => call(getProfile, { params: { id }, signal }),
+    ...useWhileFocused(),
+  });

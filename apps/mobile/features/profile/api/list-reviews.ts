@@ -1,0 +1,17 @@
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+
+import { type ReviewFilter, listReviews } from "@tagalong/contract";
+
+import { communityKey } from "@/features/reviews";
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+import { pagedQuery } from "@/lib/react-query";
+
+export const useReviewsOf = (id: string, filter: ReviewFilter) =>
+  useInfiniteQuery({
+    ...pagedQuery(communityKey("reviews", id, filter), (cursor, signal) =>
+      call(listReviews, { params: { id }, query: { ...filter, cursor }, signal }),
+    ),
+    ...useWhileFocused(),
+    placeholderData: keepPreviousData,
+  });

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from "react-native";
+import { Divider, Text } from "react-native-paper";
+
+import type { Profile, Role } from "@tagalong/contract";
+
+import { Card, QuietText, StarChip } from "@/components/ui";
+import { ROLE_NAMES, countOf } from "@/features/reviews";
+import { space } from "@/lib/theme";
+
+import { StarSpread } from "./star-spread";
+
+function Figure({ value, label }: { value: string; label: string }) {
+  return (
+    <View accessible style={styles.cell}>
+      <Text variant="titleLarge">{value}</Text>
+      <QuietText variant="bodySmall">{label}</QuietText>
+    </View>
+  );
+}
+
+function RoleRating({ role, rating }: { role: Role; rating: Profile["asTraveler"] }) {
+  return (
+    <View style={[styles.cell, styles.role]}>
+      <StarChip {...rating} />
+      <View>
+        <Text variant="labelLarge">As {ROLE_NAMES[role]}</Text>
+        <QuietText variant="bodySmall">{countOf(rating.ratingCount, "review")}</QuietText>
+      </View>
+    </View>
+  );
+}
+
+export function Reputation({ profile }: { profile: Profile }) {
+  const { completedCount, carriedCount, onTimeCount } = profile;
+  return (
+    <Card>
+      <StarSpread profile={profile} />
+      <Divider style={styles.rule} />
+      <View style={styles.pair}>
+        <Figure
+          value={completedCount.toLocaleString("en-US")}
+          label={completedCount === 1 ? "delivery completed" : "deliveries completed"}
+        />
+        {carriedCount > 0 && (
+          <Figure
+            // Rounded down, so that 100% means every one.
+            value={`${Math.floor((100 * onTimeCount) / carriedCount)}%`}
+            label={`on time, of ${carriedCount.toLocaleString("en-US")} carried`}
+          />
+        )}
+      </View>
+      {profile.ratingCount > 0 && (
+        <>
+          <Divider style={styles.rule} />
+          <View style={styles.pair}>
+            <RoleRating role="traveler" rating={profile.asTraveler} />
+            <RoleRating role="shipper" rating={profile.asShipper} />
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: { marginVertical: space.xs },
+  pair: { flexDirection: "row", gap: space.gap },
+  cell: { flex: 1 },
+  role: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.gap },
+});

@@ -1,0 +1,3 @@
+export { MyProfile } from "./components/my-profile";
+export { PublicProfile } from "./components/public-profile";
+export { FollowButton, UnblockButton } from "./components/tie-buttons";

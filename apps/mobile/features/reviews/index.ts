@@ -1,0 +1,8 @@
+export { communityKey, refreshCommunity } from "./api/keys";
+export { CountedField } from "./components/counted-field";
+export { DeliveryReviews } from "./components/delivery-reviews";
+export { ReplyScreen } from "./components/reply-screen";
+export { ReviewCard } from "./components/review-card";
+export { ReviewScreen } from "./components/review-screen";
+export { Star, Stars } from "./components/stars";
+export { ROLE_NAMES, countOf } from "./words";
