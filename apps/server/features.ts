@@ -5,6 +5,7 @@ import { deliveryRoutes, deliveryTasks } from "./features/deliveries";
 import { feedRoutes } from "./features/feed";
 import { mapRoutes } from "./features/maps";
 import { matchingRoutes, matchingTasks } from "./features/matching";
+import { finishSuspensions, moderationRoutes } from "./features/moderation";
 import { noticeRoutes, noticeTasks } from "./features/notices";
 import { operatorRoutes } from "./features/operator";
 import { paymentRoutes, paymentTasks } from "./features/payments";
@@ -33,6 +34,7 @@ export const featureRoutes: ((api: Api, context: Context) => void | Promise<void
   matchingRoutes,
   reviewRoutes,
   feedRoutes,
+  moderationRoutes,
 ];
 
 export const dueTasks: DueTask[] = [
@@ -41,6 +43,7 @@ export const dueTasks: DueTask[] = [
   ...photoTasks,
   ...paymentTasks,
   ...matchingTasks,
+  finishSuspensions,
   ...noticeTasks,
   ...deliveryTasks,
   ...trackingTasks,

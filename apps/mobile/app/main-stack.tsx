@@ -1,9 +1,13 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { EditProfile } from "@/features/auth";
+import { FindPeople } from "@/features/community";
 import { DeliveryDetail } from "@/features/deliveries";
 import { JobDetail } from "@/features/jobs";
+import { ReportScreen, SanctionScreen } from "@/features/moderation";
+import { PublicProfile } from "@/features/profile";
 import { NewRequest } from "@/features/requests";
+import { ReplyScreen, ReviewScreen } from "@/features/reviews";
 import type { StackParams } from "@/lib/navigation";
 
 import { stackOptions } from "./container";
@@ -16,6 +20,12 @@ export function MainStack() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
       <Stack.Screen name="EditProfile" component={EditProfile} options={{ title: "Edit profile" }} />
+      <Stack.Screen name="Review" component={ReviewScreen} options={{ title: "Review" }} />
+      <Stack.Screen name="Reply" component={ReplyScreen} options={{ title: "Reply" }} />
+      <Stack.Screen name="PublicProfile" component={PublicProfile} options={{ title: "Profile" }} />
+      <Stack.Screen name="FindPeople" component={FindPeople} options={{ title: "Find people" }} />
+      <Stack.Screen name="Report" component={ReportScreen} options={{ title: "Report" }} />
+      <Stack.Screen name="Sanction" component={SanctionScreen} options={{ title: "Decision" }} />
       <Stack.Screen name="NewRequest" component={NewRequest} options={{ title: "New request" }} />
       <Stack.Screen name="DeliveryDetail" component={DeliveryDetail} options={{ title: "Delivery" }} />
       <Stack.Screen name="JobDetail" component={JobDetail} options={{ title: "Job" }} />

@@ -4,7 +4,9 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { type BottomTabHeaderProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { Header } from "@/components/screens";
+import { Community } from "@/features/community";
 import { MyJobs } from "@/features/jobs";
+import { MyProfile } from "@/features/profile";
 import { ShipperHome } from "@/features/requests";
 import type { TabParams } from "@/lib/navigation";
 
@@ -32,6 +34,8 @@ export function Tabs() {
     >
       <Tab.Screen name="Home" component={ShipperHome} options={{ title: "My deliveries" }} />
       <Tab.Screen name="MyJobs" component={MyJobs} options={{ title: "My jobs" }} />
+      <Tab.Screen name="Community" component={Community} options={{ title: "Community" }} />
+      <Tab.Screen name="Profile" component={MyProfile} options={{ title: "Profile" }} />
     </Tab.Navigator>
   );
 }

@@ -22,7 +22,9 @@ export type StackParams = {
   Chat: { deliveryId: string };
   Review: { deliveryId: string };
   PublicProfile: { id: string };
+  Reply: { reviewId: string };
   Report: { kind: string; id: string };
+  Sanction: { kind: string; id: string };
   FindPeople: undefined;
   Wallet: undefined;
   PayoutMethod: undefined;
@@ -65,7 +67,9 @@ export const paths: NonNullable<LinkingOptions<StackParams>["config"]> = {
     Chat: "deliveries/:deliveryId/chat",
     Review: "deliveries/:deliveryId/review",
     PublicProfile: "users/:id",
+    Reply: "reviews/:reviewId/reply",
     Report: "report/:kind/:id",
+    Sanction: "operator/sanction/:kind/:id",
     FindPeople: "people",
     Wallet: "profile/wallet",
     PayoutMethod: "payout-method",

@@ -36,6 +36,7 @@ export const fileReport = endpoint({
 });
 
 const caseSchema = z.object({
+  id: z.string(),
   target: moderationTargetSchema,
   targetId: z.string(),
   /** The user, or whoever wrote the words. */
@@ -50,7 +51,6 @@ const caseSchema = z.object({
 export type ModerationCase = z.infer<typeof caseSchema>;
 
 export const reportSchema = caseSchema.extend({
-  id: z.string(),
   reporter: personSchema,
   reason: reportReasonSchema,
   note: z.string().nullable(),

@@ -6,7 +6,6 @@ import { reviewSchema } from "./reviews";
 import { personSchema } from "./users";
 
 export const MAX_FOLLOWS = 5000;
-export const MAX_NAME_SEARCH_LENGTH = 40;
 
 const onUser = { params: idParams, repeatable: true } as const;
 
@@ -40,7 +39,7 @@ export const searchPeople = endpoint({
   method: "GET",
   path: "/users",
   summary: "People whose name has a word starting with each word of `q`, whatever the case or accents",
-  query: pageQuery.extend({ q: line("Name", 1, MAX_NAME_SEARCH_LENGTH) }),
+  query: pageQuery.extend({ q: line("Name", 1, 40) }),
   reply: pageOf(listedPersonSchema),
 });
 

@@ -21,6 +21,8 @@ interface PagedListProps<Item> {
   /** Scrolls with the list, and shows above the empty state too. */
   header?: ReactNode;
   skeleton?: ReactNode;
+  /** What else a pull refreshes, such as the header's data. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** An endless list in a centred column, with pull to refresh and all the states of its query. */
@@ -30,8 +32,9 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   skeleton,
+  onRefresh,
 }: PagedListProps<Item>) {
-  const refresh = usePullToRefresh(query.refetch);
+  const refresh = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const insets = useSafeAreaInsets();
   const loadMore = () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage());
 

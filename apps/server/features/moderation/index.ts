@@ -1,1 +1,3 @@
 export { eraseReviewTracesOf } from "./reports";
+export { moderationRoutes } from "./routes";
+export { finishSuspensions } from "./suspensions";

@@ -10,7 +10,11 @@ import { CaseCard } from "./case-card";
 
 const EMPTY = {
   hidden: { icon: "eye-off-outline", title: "Nothing is hidden", message: "Hidden reviews can be restored from here." },
-  suspended: { icon: "account-lock-outline", title: "Nobody is suspended", message: "Suspensions are lifted from here." },
+  suspended: {
+    icon: "account-lock-outline",
+    title: "Nobody is suspended",
+    message: "Suspensions are lifted from here.",
+  },
 };
 
 function SanctionCard({ sanction }: { sanction: Sanction }) {

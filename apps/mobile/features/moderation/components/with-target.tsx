@@ -14,5 +14,9 @@ export interface TargetProps {
 export const withTarget = (Form: ComponentType<TargetProps>) =>
   function TargetScreen({ route: { params } }: ScreenProps<"Report" | "Sanction">) {
     const { data: target } = moderationTargetSchema.safeParse(params.kind);
-    return target ? <Form target={target} id={params.id} /> : <EmptyState icon="information-outline" title="Not found" />;
+    return target ? (
+      <Form target={target} id={params.id} />
+    ) : (
+      <EmptyState icon="information-outline" title="Not found" />
+    );
   };

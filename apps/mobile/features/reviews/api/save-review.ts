@@ -14,7 +14,8 @@ export function useSaveReview(deliveryId: string, writtenId: string | undefined)
       writtenId
         ? call(editReview, { params: { id: writtenId }, body })
         : call(createReview, { params: { id: deliveryId }, body }),
-    onSuccess: () => void Promise.all([refreshCommunity(), queryClient.invalidateQueries({ queryKey: ["deliveries"] })]),
+    onSuccess: () =>
+      void Promise.all([refreshCommunity(), queryClient.invalidateQueries({ queryKey: ["deliveries"] })]),
     meta: { inlineErrors: true },
   });
 }

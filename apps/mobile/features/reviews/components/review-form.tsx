@@ -5,7 +5,14 @@ import { Text } from "react-native-paper";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 
-import { MAX_REVIEW_LENGTH, type Person, REVIEW_EDIT_MS, type Review, type Role, reviewInput } from "@tagalong/contract";
+import {
+  MAX_REVIEW_LENGTH,
+  type Person,
+  REVIEW_EDIT_MS,
+  type Review,
+  type Role,
+  reviewInput,
+} from "@tagalong/contract";
 
 import { ActionBar, ScrollScreen } from "@/components/screens";
 import { Avatar, FormError, IconLine, Pill, QuietText } from "@/components/ui";

@@ -1,0 +1,70 @@
+import { MINUTE } from "@tagalong/contract";
+
+import type { Transaction } from "@server/adapters/database";
+import type { Context, DueTask } from "@server/context";
+import { withdrawUser } from "@server/features/deliveries";
+import { notify } from "@server/features/notices";
+import { logOperatorAction } from "@server/features/operator";
+import { updateUser } from "@server/features/users";
+import { notFound } from "@server/lib/errors";
+
+import { refuseOwnCase } from "./own-case";
+import { closeReportsOn } from "./reports";
+
+/** Waits for whatever the user is starting, and holds off the rest. Resolves to whether they are suspended. */
+async function lockAccount(tx: Transaction, operatorId: string, userId: string): Promise<boolean> {
+  await refuseOwnCase(tx, operatorId, userId);
+  const { suspendedAt } = await tx
+    .selectFrom("users")
+    .select("suspendedAt")
+    .where("id", "=", userId)
+    .where("deletedAt", "is", null)
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
+  return suspendedAt !== null;
+}
+
+const tell = (tx: Transaction, now: Date, userId: string, title: string, body: string): Promise<void> =>
+  notify(tx, now, { userId, kind: "account", targetId: null, title, body, aboutUserId: null });
+
+async function withdraw(context: Context, userId: string): Promise<void> {
+  await withdrawUser(context, userId);
+  await context.db.updateTable("suspensions").set({ withdrawn: true }).where("userId", "=", userId).execute();
+}
+
+export async function suspend(context: Context, operatorId: string, userId: string, reason: string): Promise<void> {
+  await context.db.transaction().execute(async (tx) => {
+    const wasSuspended = await lockAccount(tx, operatorId, userId);
+    const now = context.clock.now();
+    await closeReportsOn(tx, now, { target: "user", targetId: userId });
+    if (wasSuspended) return;
+    await updateUser(tx, userId, { suspendedAt: now });
+    await tx.insertInto("suspensions").values({ userId, reason, suspendedAt: now }).execute();
+    await logOperatorAction(tx, now, { operatorId, action: "Suspended an account", targetId: userId });
+    await tell(tx, now, userId, "Your account was suspended", reason);
+  });
+  await withdraw(context, userId);
+}
+
+export function lift({ db, clock }: Context, operatorId: string, userId: string): Promise<void> {
+  return db.transaction().execute(async (tx) => {
+    if (!(await lockAccount(tx, operatorId, userId))) return;
+    const now = clock.now();
+    await updateUser(tx, userId, { suspendedAt: null });
+    await tx.deleteFrom("suspensions").where("userId", "=", userId).execute();
+    await logOperatorAction(tx, now, { operatorId, action: "Lifted a suspension", targetId: userId });
+    await tell(tx, now, userId, "Your suspension was lifted", "You can send and carry again.");
+  });
+}
+
+/** For a server that stopped between suspending an account and calling off its Deliveries. */
+export const finishSuspensions: DueTask = {
+  name: "finish suspensions",
+  everyMs: MINUTE,
+  async run(context) {
+    const unfinished = context.db.selectFrom("suspensions").select("userId").where("withdrawn", "=", false);
+    const next = await unfinished.limit(1).executeTakeFirst();
+    if (next) await withdraw(context, next.userId);
+    return next ? 1 : 0;
+  },
+};
