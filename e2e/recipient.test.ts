@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { HOUR, MINUTE, handOverDelivery, uploadPings } from "@tagalong/contract";
 
-import { deliveryIn, signUpTraveler } from "@server/testing/deliveries";
+import { deliveryIn, signUpTraveler } from "@server/testing";
 
 import { accessibilityFaults, screenshot, see, setUpApp } from "./support";
 

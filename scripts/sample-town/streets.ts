@@ -2,7 +2,7 @@ import { TOWN } from "./names";
 import { box, chance, range, straight } from "./shapes";
 import type { Spot, Survey, Tags } from "./survey";
 
-export interface Street {
+interface Street {
   name: string;
   from: Spot;
   to: Spot;

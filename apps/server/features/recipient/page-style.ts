@@ -12,6 +12,7 @@ export const pageStyle = `
     --text: #E3E4EA; --quiet: #BCC3D4; --good: #7CDA98; --bad: #FFB3AC; --warn: #574200; --on-warn: #FFE08F;
     --ground: #191D24;
   }
+  .maplibregl-ctrl-group { filter: invert(0.85); }
 }
 * { box-sizing: border-box; }
 body {
@@ -23,19 +24,22 @@ header { padding: 14px; background: var(--header); color: #fff; text-align: cent
 main { flex: 1; display: flex; flex-direction: column; position: relative; }
 #map { flex: 1; min-height: 240px; background: var(--ground); }
 #map .maplibregl-ctrl-bottom-right { bottom: 18px; font-size: 11px; }
+#map .maplibregl-ctrl-attrib { background: var(--page); }
+#map .maplibregl-ctrl-attrib, #map .maplibregl-ctrl-attrib a { color: var(--quiet); }
 #map .maplibregl-ctrl-group button { width: 44px; height: 44px; }
 .sheet { position: relative; z-index: 3; padding: 22px 16px max(20px, env(safe-area-inset-bottom)); background: var(--page); }
 #map + .sheet { margin-top: -20px; border-radius: 20px 20px 0 0; box-shadow: 0 -2px 16px #0002; }
 .sheet:only-child { margin: 12vh auto; max-width: 28rem; text-align: center; }
 #card { display: grid; gap: 16px; }
 h1 { font-size: 1.6rem; line-height: 1.2; letter-spacing: -0.01em; margin-bottom: 4px; }
+time { display: block; }
 .good h1 { color: var(--good); }
 .quiet, dt { color: var(--quiet); }
 .notice { padding: 8px 12px; border-radius: 12px; background: var(--warn); color: var(--on-warn); font-size: 0.9rem; }
 #offline:not(:empty) { margin-bottom: 16px; }
 #offline:empty { padding: 0; }
-ol { display: flex; gap: 6px; list-style: none; font-size: 0.75rem; color: var(--quiet); }
-li { flex: 1; }
+ol { display: flex; flex-wrap: wrap; gap: 4px; list-style: none; font-size: 0.75rem; color: var(--quiet); }
+li { flex: 1; white-space: nowrap; }
 li::before { content: ""; display: block; height: 6px; margin-bottom: 6px; border-radius: 3px; background: var(--line); }
 li.reached::before { background: var(--primary); }
 .good li.reached::before { background: var(--good); }

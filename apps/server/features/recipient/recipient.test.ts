@@ -2,8 +2,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { HOUR, MINUTE, createDelivery, roundedPoint, uploadPings } from "@tagalong/contract";
 
-import { startTestServer } from "@server/testing";
-import { deliveryIn, sampleTerms, shifted, signUpTraveler } from "@server/testing/deliveries";
+import { deliveryIn, sampleTerms, shifted, signUpTraveler, startTestServer } from "@server/testing";
 
 let server;
 beforeAll(async () => {

@@ -6,7 +6,7 @@ import { OSMTransform } from "osm-pbf-parser-node";
 
 import type { Tags } from "./osm";
 
-export type Element = { id: number; tags?: Tags } & (
+type Element = { id: number; tags?: Tags } & (
   | { type: "node"; lat: number; lon: number }
   | { type: "way"; refs: number[] }
   | { type: "relation"; members: { type: string; ref: number; role: string }[] }

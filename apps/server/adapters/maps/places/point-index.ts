@@ -4,7 +4,7 @@ import { EARTH_RADIUS_KM, type Point, greatCircleKm } from "@tagalong/contract";
 
 const KM_PER_DEGREE = (Math.PI * EARTH_RADIUS_KM) / 180;
 
-export type NearestFinder<Item> = (point: Point, withinKm: number) => Item | undefined;
+type NearestFinder<Item> = (point: Point, withinKm: number) => Item | undefined;
 
 export function indexPoints<Item extends Point>(items: Item[]): NearestFinder<Item> {
   const tree = new KDBush(items.length);
