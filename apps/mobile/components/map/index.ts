@@ -1,4 +1,5 @@
 export { cornersOf, extentOf, isWithin } from "./extent";
 export { MapCanvas } from "./map-canvas";
 export { MapSheet, type SheetRest } from "./map-sheet";
-export type { MapLine, MapPin } from "./types";
+export type { MapCanvasProps, MapLine, MapPin } from "./types";
+export { SheetHead } from "./sheet-head";

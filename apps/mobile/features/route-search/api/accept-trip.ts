@@ -1,0 +1,15 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { acceptTrip } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+import { queryClient } from "@/lib/react-query";
+
+import type { PlannedTrip } from "./plan-trip";
+
+export const useAcceptTrip = () =>
+  useMutation({
+    mutationFn: ({ stops }: PlannedTrip) =>
+      call(acceptTrip, { body: { stops: stops.map(({ jobId, kind }) => ({ jobId, kind })) } }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ["deliveries"] }),
+  });

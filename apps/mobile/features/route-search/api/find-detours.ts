@@ -1,0 +1,26 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+
+import { MINUTE, SECOND, findDetours } from "@tagalong/contract";
+
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+
+import type { OwnTrip } from "../terms";
+
+/** One job's detour. The cards of a page share one request, made when the first of them is shown. */
+export function useDetour(trip: OwnTrip, pageJobIds: string[], jobId: string) {
+  const body = { ...trip, jobIds: pageJobIds };
+  const { subscribed } = useWhileFocused();
+  return useQuery({
+    queryKey: ["detours", body],
+    queryFn: ({ signal }) => call(findDetours, { body, signal }),
+    select: ({ items }) => items.find((detour) => detour.jobId === jobId),
+    placeholderData: keepPreviousData,
+    staleTime: MINUTE,
+    gcTime: 5 * MINUTE,
+    subscribed,
+    // Whether a window can still be met changes as time passes.
+    refetchInterval: ({ state }) => (state.error ? 10 * SECOND : 2 * MINUTE),
+    meta: { persist: false },
+  });
+}

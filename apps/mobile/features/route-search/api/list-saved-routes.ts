@@ -1,0 +1,18 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { SECOND, listTravelerRoutes } from "@tagalong/contract";
+
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+import { queryClient } from "@/lib/react-query";
+
+const queryKey = ["saved-routes"];
+
+export const useSavedRoutes = () =>
+  useQuery({
+    queryKey,
+    queryFn: async ({ signal }) => (await call(listTravelerRoutes, { signal })).items,
+    ...useWhileFocused(30 * SECOND),
+  });
+
+export const refreshSavedRoutes = (): Promise<void> => queryClient.invalidateQueries({ queryKey });

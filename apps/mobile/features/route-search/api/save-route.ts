@@ -1,0 +1,14 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { type TravelerRouteInput, saveTravelerRoute } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+import { refreshSavedRoutes } from "./list-saved-routes";
+
+export const useSaveRoute = () =>
+  useMutation({
+    mutationFn: (body: TravelerRouteInput) => call(saveTravelerRoute, { body }),
+    onSuccess: refreshSavedRoutes,
+    meta: { inlineErrors: true },
+  });

@@ -1,0 +1,21 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+
+import { MAX_DETOUR_JOBS, SECOND, searchAlongRoute } from "@tagalong/contract";
+
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+import { pagedQuery } from "@/lib/react-query";
+
+import type { RouteTerms } from "../terms";
+
+export function useRouteJobs(polyline: string | undefined, { maxDetourKm, filters }: RouteTerms) {
+  // A page is as long as one request for detours.
+  const body = { polyline: polyline ?? "", maxDetourKm, ...filters, limit: MAX_DETOUR_JOBS };
+  return useInfiniteQuery({
+    ...pagedQuery(["deliveries", "along-route", body], (cursor, signal) =>
+      call(searchAlongRoute, { body: { ...body, cursor }, signal }),
+    ),
+    ...useWhileFocused(30 * SECOND),
+    enabled: polyline !== undefined,
+  });
+}

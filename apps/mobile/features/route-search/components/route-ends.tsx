@@ -1,0 +1,95 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text, TouchableRipple } from "react-native-paper";
+
+import { HeaderButton } from "@/components/screens";
+import { PlaceDialog } from "@/features/places";
+import { MIN_TARGET, column, space, useAppTheme } from "@/lib/theme";
+
+import { type RouteTerms, countRouteFilters } from "../terms";
+
+interface RouteEndsProps {
+  terms: RouteTerms;
+  onChange: (ends: Partial<RouteTerms>) => void;
+  onFilters: () => void;
+}
+
+const ENDS = {
+  start: { label: "Start", prompt: "Where do you start?", icon: "circle-slice-8", other: "end" },
+  end: { label: "End", prompt: "Where are you going?", icon: "flag-checkered", other: "start" },
+} as const;
+
+/** Continues the header with the two ends of the trip. */
+export function RouteEnds({ terms, onChange, onFilters }: RouteEndsProps) {
+  const { colors } = useAppTheme();
+  const [picking, setPicking] = useState<keyof typeof ENDS>();
+
+  const pill = (end: keyof typeof ENDS) => {
+    const { label, prompt, icon } = ENDS[end];
+    const words = terms[end]?.label ?? prompt;
+    return (
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={`${label}: ${words}`}
+        onPress={() => setPicking(end)}
+        style={[styles.pill, { backgroundColor: colors.card }]}
+      >
+        <>
+          <Icon source={icon} size={18} color={colors.onSurface} />
+          <Text
+            variant="bodyLarge"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={[styles.words, !terms[end] && { color: colors.onSurfaceVariant }]}
+          >
+            {words}
+          </Text>
+        </>
+      </TouchableRipple>
+    );
+  };
+
+  return (
+    <View style={[styles.band, { backgroundColor: colors.header }]}>
+      <View style={styles.row}>
+        {pill("start")}
+        <HeaderButton
+          icon="swap-vertical"
+          label="Swap start and end"
+          onPress={() => onChange({ start: terms.end, end: terms.start })}
+        />
+      </View>
+      <View style={styles.row}>
+        {pill("end")}
+        <HeaderButton icon="filter-variant" label="Filters" count={countRouteFilters(terms.filters)} onPress={onFilters} />
+      </View>
+      {picking && (
+        <PlaceDialog
+          title={ENDS[picking].prompt}
+          label={ENDS[picking].label}
+          kind={picking}
+          value={terms[picking]}
+          near={terms[ENDS[picking].other]}
+          onChange={(place) => onChange({ [picking]: place })}
+          onClose={() => setPicking(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { paddingBottom: space.gap, gap: 2 },
+  row: { ...column, flexDirection: "row", alignItems: "center", gap: space.xs, paddingLeft: space.page, paddingRight: space.xs },
+  pill: {
+    flex: 1,
+    minHeight: MIN_TARGET,
+    borderRadius: 22,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.gap,
+    paddingHorizontal: 14,
+  },
+  words: { flex: 1 },
+});

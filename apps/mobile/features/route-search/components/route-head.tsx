@@ -1,0 +1,45 @@
+import { formatCents } from "@tagalong/contract";
+
+import { SheetHead } from "@/components/map";
+import { countJobs } from "@/features/jobs";
+import type { useRoadRoute } from "@/features/places";
+import { formatDateTime } from "@/lib/dayjs";
+
+import type { useRouteJobs } from "../api/search-along-route";
+import { formatKm, formatMinutes } from "../format";
+import type { TripChoice } from "../hooks/use-trip-choice";
+import type { RouteTerms } from "../terms";
+import { DetourStepper } from "./detour-stepper";
+
+interface RouteHeadProps {
+  terms: RouteTerms;
+  road: ReturnType<typeof useRoadRoute>;
+  query: ReturnType<typeof useRouteJobs>;
+  choice: TripChoice;
+  onChange: (part: Partial<RouteTerms>) => void;
+}
+
+export function RouteHead({ terms, road, query, choice, onChange }: RouteHeadProps) {
+  if (!terms.start || !terms.end) {
+    const missing = terms.start ? "an end" : terms.end ? "a start" : "a start and an end";
+    return <SheetHead title="Earn on a trip you're making anyway" detail={`Choose ${missing} above.`} />;
+  }
+
+  const { departAt } = terms.filters;
+  const leaving = departAt ? `Leaving ${formatDateTime(departAt)}` : "Leaving now";
+  if (choice.isReviewing) {
+    const cents = choice.ticked.reduce((sum, job) => sum + job.earningCents, 0);
+    return <SheetHead title={`Earn ${formatCents(cents)} with ${countJobs(choice.ticked.length)}`} detail={leaving} />;
+  }
+
+  const count = query.data?.pages.reduce((sum, page) => sum + page.items.length, 0);
+  const length = road.data ? [formatKm(road.data.distanceKm), formatMinutes(road.data.durationMin)] : [];
+  return (
+    <SheetHead
+      title={`${count === undefined ? "Jobs" : countJobs(count, query.hasNextPage)} on your way`}
+      detail={[...length, leaving].join(" · ")}
+    >
+      <DetourStepper km={terms.maxDetourKm} onChange={(maxDetourKm) => onChange({ maxDetourKm })} />
+    </SheetHead>
+  );
+}

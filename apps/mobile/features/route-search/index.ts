@@ -1,0 +1,2 @@
+export { RouteSearch } from "./components/route-search";
+export { SavedRoutes } from "./components/saved-routes";
