@@ -8,6 +8,7 @@ import { ReportScreen, SanctionScreen } from "@/features/moderation";
 import { PublicProfile } from "@/features/profile";
 import { NewRequest } from "@/features/requests";
 import { ReplyScreen, ReviewScreen } from "@/features/reviews";
+import { RouteSearch, SavedRoutes } from "@/features/route-search";
 import type { StackParams } from "@/lib/navigation";
 
 import { stackOptions } from "./container";
@@ -29,6 +30,8 @@ export function MainStack() {
       <Stack.Screen name="NewRequest" component={NewRequest} options={{ title: "New request" }} />
       <Stack.Screen name="DeliveryDetail" component={DeliveryDetail} options={{ title: "Delivery" }} />
       <Stack.Screen name="JobDetail" component={JobDetail} options={{ title: "Job" }} />
+      <Stack.Screen name="RouteSearch" component={RouteSearch} options={{ title: "Plan route" }} />
+      <Stack.Screen name="SavedRoutes" component={SavedRoutes} options={{ title: "Saved routes" }} />
     </Stack.Navigator>
   );
 }

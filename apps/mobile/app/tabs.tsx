@@ -5,10 +5,11 @@ import { type BottomTabHeaderProps, createBottomTabNavigator } from "@react-navi
 
 import { Header } from "@/components/screens";
 import { Community } from "@/features/community";
-import { MyJobs } from "@/features/jobs";
+import { MyJobs, TravelerHome } from "@/features/jobs";
 import { MyProfile } from "@/features/profile";
 import { ShipperHome } from "@/features/requests";
 import type { TabParams } from "@/lib/navigation";
+import { useRole } from "@/lib/session";
 
 import { RoleTabBar } from "./role-tab-bar";
 
@@ -25,6 +26,7 @@ function AboveTabBar({ children }: { children: ReactNode }) {
 }
 
 export function Tabs() {
+  const isTraveler = useRole() === "traveler";
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -32,7 +34,11 @@ export function Tabs() {
       screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
       tabBar={(props) => <RoleTabBar {...props} />}
     >
-      <Tab.Screen name="Home" component={ShipperHome} options={{ title: "My deliveries" }} />
+      <Tab.Screen
+        name="Home"
+        component={isTraveler ? TravelerHome : ShipperHome}
+        options={{ title: isTraveler ? "Find jobs" : "My deliveries" }}
+      />
       <Tab.Screen name="MyJobs" component={MyJobs} options={{ title: "My jobs" }} />
       <Tab.Screen name="Community" component={Community} options={{ title: "Community" }} />
       <Tab.Screen name="Profile" component={MyProfile} options={{ title: "Profile" }} />

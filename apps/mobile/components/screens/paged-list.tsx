@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 
 import type { Page } from "@tagalong/contract";
@@ -23,6 +23,7 @@ interface PagedListProps<Item> {
   skeleton?: ReactNode;
   /** What else a pull refreshes, such as the header's data. */
   onRefresh?: () => Promise<unknown>;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 /** An endless list in a centred column, with pull to refresh and all the states of its query. */
@@ -33,6 +34,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   skeleton,
   onRefresh,
+  listRef,
 }: PagedListProps<Item>) {
   const refresh = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const insets = useSafeAreaInsets();
@@ -42,6 +44,7 @@ export function PagedList<Item extends { id: string }>({
     <QueryView query={query} skeleton={skeleton}>
       {({ pages }) => (
         <FlashList
+          ref={listRef}
           {...refresh}
           data={pages.flatMap((page) => page.items)}
           keyExtractor={(item) => item.id}

@@ -1,3 +1,6 @@
 export { JobDetail } from "./components/job-detail";
 export { MyJobs } from "./components/my-jobs";
 export { useAcceptGate } from "./hooks/use-accept-gate";
+export { FiltersSheet } from "./components/filters-sheet";
+export { TravelerHome } from "./components/traveler-home";
+export { type JobFilters, NO_JOB_FILTERS, countJobFilters, countJobs } from "./job-filters";

@@ -33,7 +33,12 @@ export function NearbyResults({ center, isOwnPosition }: { center: Point; isOwnP
       {view === "map" && chosen ? (
         <Pill mode="tonal" icon="close" label="All jobs" onPress={() => setChosenId(undefined)} />
       ) : view === "map" ? (
-        <Pill mode="tonal" icon="view-agenda-outline" label="List" onPress={() => changeNearbySearch({ view: "list" })} />
+        <Pill
+          mode="tonal"
+          icon="view-agenda-outline"
+          label="List"
+          onPress={() => changeNearbySearch({ view: "list" })}
+        />
       ) : (
         <Pill mode="tonal" icon="map-outline" label="Map" onPress={() => changeNearbySearch({ view: "map" })} />
       )}

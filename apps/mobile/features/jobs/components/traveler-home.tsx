@@ -47,8 +47,7 @@ export function TravelerHome() {
         }}
       />
     ) : (
-      !isOwnPosition &&
-      !isLocating && <Strip icon="crosshairs-gps" text="Not using your position" action={nearMe} />
+      !isOwnPosition && !isLocating && <Strip icon="crosshairs-gps" text="Not using your position" action={nearMe} />
     );
 
   return (

@@ -8,7 +8,8 @@ import { refreshSavedRoutes } from "./list-saved-routes";
 
 export const useChangeRoute = () =>
   useMutation({
-    mutationFn: ({ id, ...body }: Partial<TravelerRouteInput> & { id: string }) => call(changeTravelerRoute, { params: { id }, body }),
+    mutationFn: ({ id, ...body }: Partial<TravelerRouteInput> & { id: string }) =>
+      call(changeTravelerRoute, { params: { id }, body }),
     onSuccess: refreshSavedRoutes,
     meta: { inlineErrors: true },
   });

@@ -10,5 +10,4 @@ export const useDeleteRoute = () =>
   useMutation({
     mutationFn: (id: string) => call(deleteTravelerRoute, { params: { id } }),
     onSuccess: refreshSavedRoutes,
-    
   });

@@ -11,5 +11,5 @@ export const useMarkRouteSeen = () =>
     mutationFn: (id: string) => call(markTravelerRouteSeen, { params: { id } }),
     onSuccess: refreshSavedRoutes,
     // If this fails the count stays, which needs no message.
-meta: { inlineErrors: true },
+    meta: { inlineErrors: true },
   });

@@ -20,6 +20,13 @@ export function NumberDisc({ number, color }: { number: number; color?: string }
 }
 
 const styles = StyleSheet.create({
-  disc: { minWidth: 28, minHeight: 28, borderRadius: 16, borderWidth: 2, alignItems: "center", justifyContent: "center" },
+  disc: {
+    minWidth: 28,
+    minHeight: 28,
+    borderRadius: 16,
+    borderWidth: 2,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   number: { fontWeight: "700", paddingHorizontal: 3 },
 });

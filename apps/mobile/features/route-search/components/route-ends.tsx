@@ -62,7 +62,12 @@ export function RouteEnds({ terms, onChange, onFilters }: RouteEndsProps) {
       </View>
       <View style={styles.row}>
         {pill("end")}
-        <HeaderButton icon="filter-variant" label="Filters" count={countRouteFilters(terms.filters)} onPress={onFilters} />
+        <HeaderButton
+          icon="filter-variant"
+          label="Filters"
+          count={countRouteFilters(terms.filters)}
+          onPress={onFilters}
+        />
       </View>
       {picking && (
         <PlaceDialog
@@ -81,7 +86,14 @@ export function RouteEnds({ terms, onChange, onFilters }: RouteEndsProps) {
 
 const styles = StyleSheet.create({
   band: { paddingBottom: space.gap, gap: 2 },
-  row: { ...column, flexDirection: "row", alignItems: "center", gap: space.xs, paddingLeft: space.page, paddingRight: space.xs },
+  row: {
+    ...column,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingLeft: space.page,
+    paddingRight: space.xs,
+  },
   pill: {
     flex: 1,
     minHeight: MIN_TARGET,

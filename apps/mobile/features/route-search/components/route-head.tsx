@@ -28,8 +28,12 @@ export function RouteHead({ terms, road, query, choice, onChange }: RouteHeadPro
   const { departAt } = terms.filters;
   const leaving = departAt ? `Leaving ${formatDateTime(departAt)}` : "Leaving now";
   if (choice.isReviewing) {
-    const cents = choice.ticked.reduce((sum, job) => sum + job.earningCents, 0);
-    return <SheetHead title={`Earn ${formatCents(cents)} with ${countJobs(choice.ticked.length)}`} detail={leaving} />;
+    return (
+      <SheetHead
+        title={`Earn ${formatCents(choice.earningCents)} with ${countJobs(choice.ticked.length)}`}
+        detail={leaving}
+      />
+    );
   }
 
   const count = query.data?.pages.reduce((sum, page) => sum + page.items.length, 0);

@@ -55,7 +55,10 @@ export function SavedRoutes() {
               icon="bookmark-outline"
               title="No saved routes"
               message="Save a trip that you often make, and hear when a job fits it."
-              action={{ label: "Plan a route", onPress: () => navigation.navigate("RouteSearch", undefined, { pop: true }) }}
+              action={{
+                label: "Plan a route",
+                onPress: () => navigation.navigate("RouteSearch", undefined, { pop: true }),
+              }}
             />
           )
         }

@@ -49,7 +49,12 @@ function StopOrder({ plan, terms }: { plan: PlannedTrip; terms: RouteTerms }) {
   const { colors } = useAppTheme();
   return (
     <View role="list" aria-label="Stops in order">
-      <StopRow marker={<Icon source="circle-slice-8" size={26} />} title="Leave" place={terms.start} at={plan.departAt} />
+      <StopRow
+        marker={<Icon source="circle-slice-8" size={26} />}
+        title="Leave"
+        place={terms.start}
+        at={plan.departAt}
+      />
       {plan.stops.map(({ jobId, kind, itemTitle, place, arriveAt, waitMin }, index) => (
         <StopRow
           key={`${jobId} ${kind}`}
@@ -60,7 +65,13 @@ function StopOrder({ plan, terms }: { plan: PlannedTrip; terms: RouteTerms }) {
           waitMin={waitMin}
         />
       ))}
-      <StopRow isLast marker={<Icon source="flag-checkered" size={26} />} title="Arrive" place={terms.end} at={plan.arriveAt} />
+      <StopRow
+        isLast
+        marker={<Icon source="flag-checkered" size={26} />}
+        title="Arrive"
+        place={terms.end}
+        at={plan.arriveAt}
+      />
     </View>
   );
 }

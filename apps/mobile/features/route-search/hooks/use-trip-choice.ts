@@ -45,6 +45,7 @@ export function useTripChoice(trip: OwnTrip | undefined, listed: RouteJob[]) {
     chosen,
     ticked,
     tickedPlan,
+    earningCents: ticked.reduce((sum, job) => sum + job.earningCents, 0),
     shown,
     shownPlan,
     isReviewing,
