@@ -1,0 +1,2 @@
+// A phone app carries its own files. The web twin has the browser keep them.
+export {};

@@ -1,0 +1,60 @@
+import { createHash } from "node:crypto";
+import { once } from "node:events";
+import http from "node:http";
+import type { AddressInfo } from "node:net";
+import { buffer } from "node:stream/consumers";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { onTestFinished } from "vitest";
+
+type Fate = "passed" | "dropped" | "reply lost";
+
+export interface Network {
+  origin: string;
+  /** `hostile` delays every call, drops some and loses the replies of others. */
+  mode: "clear" | "hostile" | "down";
+  /** Every call so far, with ids masked: "POST /deliveries/:id/pings". */
+  calls: { route: string; fate: Fate; body: Buffer }[];
+}
+
+const MAX_DELAY_MS = 200;
+
+/** A proxy on loopback until the test ends. A call's fate follows from the seed, its route and its turn there. */
+export async function startNetwork(target: string, seed = 1): Promise<Network> {
+  const network: Network = { origin: "", mode: "clear", calls: [] };
+  const turns = new Map<string, number>();
+
+  function draw(route: string): { fate: Fate; delayMs: number } {
+    if (network.mode === "down") return { fate: "dropped", delayMs: 0 };
+    if (network.mode === "clear" || route.startsWith("GET /app/")) return { fate: "passed", delayMs: 0 };
+    const turn = turns.get(route) ?? 0;
+    turns.set(route, turn + 1);
+    const [luck = 0, delay = 0] = createHash("sha256").update(`${seed} ${route} ${turn}`).digest();
+    // The worst case for a change, so that every kind meets it: it is made, and the app never hears.
+    const isFirstChange = turn === 0 && !route.startsWith("GET");
+    const fate = isFirstChange || luck < 256 * 0.15 ? "reply lost" : luck < 256 * 0.3 ? "dropped" : "passed";
+    return { fate, delayMs: (delay / 256) * MAX_DELAY_MS };
+  }
+
+  async function relay(request: http.IncomingMessage, response: http.ServerResponse): Promise<void> {
+    const { method, url = "/", headers } = request;
+    const route = `${method} ${url.replace(/\?.*/, "").replace(/[0-9a-f-]{36}/g, ":id")}`;
+    const body = await buffer(request);
+    const { fate, delayMs } = draw(route);
+    network.calls.push({ route, fate, body });
+    await sleep(delayMs);
+    if (fate === "dropped") return void response.destroy();
+
+    const [reply] = await once(http.request(target, { method, path: url, headers }).end(body), "response");
+    const replyBody = await buffer(reply);
+    if (fate === "reply lost") return void response.destroy();
+    // Chromium silently repeats a request that fails on a reused connection, which would hide the fault from the app.
+    response.writeHead(reply.statusCode, { ...reply.headers, connection: "close" }).end(replyBody);
+  }
+
+  const proxy = http.createServer((request, response) => relay(request, response).catch(() => response.destroy()));
+  await once(proxy.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => void proxy.close().closeAllConnections());
+  network.origin = `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;
+  return network;
+}
