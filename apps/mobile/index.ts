@@ -6,5 +6,6 @@ import { Root } from "@/app/root";
 
 import "@/features/tracking";
 import "@/lib/animated";
+import "@/lib/offline-start";
 
 registerRootComponent(Root);

@@ -1,5 +1,8 @@
 import axe from "axe-core";
 import type { Page } from "playwright-core";
+import { expect } from "vitest";
+
+import { screenshot } from "./actions";
 
 /** What axe finds serious or critical on the page as it stands. */
 export async function accessibilityFaults(page: Page): Promise<string[]> {
@@ -8,4 +11,10 @@ export async function accessibilityFaults(page: Page): Promise<string[]> {
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/** Saves the screenshots, and fails on what axe finds. */
+export async function inspect(page: Page, name: string): Promise<void> {
+  await screenshot(page, name);
+  expect(await accessibilityFaults(page), name).toEqual([]);
 }

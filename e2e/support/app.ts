@@ -21,8 +21,9 @@ export function setUpApp({ browserArgs, ...serverOptions }: AppOptions = {}): Ap
   const problems: string[] = [];
   const app = {
     async open(user, path = "", options) {
-      const page = await newPhone(browser, app.origin, user, options);
+      const page = await newPhone(browser, options?.origin ?? app.origin, user, options);
       watchConsole(page, (problem) => problems.push(problem));
+      await options?.beforeLoad?.(page);
       await page.goto(path);
       return page;
     },

@@ -96,10 +96,15 @@ export async function fillHandover(page: Page, code: string): Promise<void> {
 }
 
 export async function trailOf(party: TestUser, id: string, cursor?: string): Promise<Ping[]> {
-  const { items, nextCursor } = await party.call(listPings, { params: { id }, query: { cursor, limit: MAX_PAGE_SIZE } });
+  const { items, nextCursor } = await party.call(listPings, {
+    params: { id },
+    query: { cursor, limit: MAX_PAGE_SIZE },
+  });
   return nextCursor ? [...items, ...(await trailOf(party, id, nextCursor))] : items;
 }
 
 /** The places that a trail passes, each once however long the stay. */
 export const placesOn = (trail: Point[]): Point[] =>
-  trail.map(({ lat, lng }) => ({ lat, lng })).filter(({ lat, lng }, at) => lat !== trail[at - 1]?.lat || lng !== trail[at - 1]?.lng);
+  trail
+    .map(({ lat, lng }) => ({ lat, lng }))
+    .filter(({ lat, lng }, at) => lat !== trail[at - 1]?.lat || lng !== trail[at - 1]?.lng);

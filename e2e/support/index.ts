@@ -1,4 +1,4 @@
-export { accessibilityFaults } from "./accessibility";
+export { accessibilityFaults, inspect } from "./accessibility";
 export { choosePhoto, moveTo, screenshot, see, seeGone, setOffline, tap, type } from "./actions";
 export { type App, setUpApp } from "./app";
 export { FAKE_CAMERA } from "./browser";

@@ -9,10 +9,14 @@ import { PHONE } from "./browser";
 export interface PageOptions extends BrowserContextOptions {
   /** Grants the location permission too. */
   position?: Point;
+  /** Where the app is loaded from, when that is a proxy. */
+  origin?: string;
+  beforeLoad?: (page: Page) => Promise<unknown>;
 }
 
 // What the browser itself logs about a refused or dropped request, and about drawing without a graphics card.
-const BROWSER_NOISE = /^Failed to load resource: (net::|.* status of (4\d\d|50[234]))|GL Driver Message|software WebGL/;
+const BROWSER_NOISE =
+  /^Failed to load resource: (net::|.* status of (4\d\d|50[234]))|GL Driver Message|software WebGL|blocked by Playwright/;
 
 export function watchConsole(page: Page, report: (problem: string) => void): void {
   page.on("pageerror", (error) => report(`uncaught: ${error.stack || error}`));
@@ -38,12 +42,14 @@ export async function newPhone(
   user: TestUser | null,
   options: PageOptions = {},
 ): Promise<Page> {
-  const { position, ...rest } = options;
+  const { position, origin: _origin, beforeLoad: _beforeLoad, ...rest } = options;
   const context = await browser.newContext({
     baseURL: `${origin}/app/`,
     viewport: PHONE,
     locale: "en-US",
     reducedMotion: "reduce",
+    // Requests that pass through one are hidden from `page.route`.
+    serviceWorkers: "block",
     storageState: { cookies: [], origins: [{ origin, localStorage: user ? await storedSession(user) : [] }] },
     ...(position && { permissions: ["geolocation"], geolocation: toGeolocation(position) }),
     ...rest,

@@ -6,6 +6,7 @@ import { type DeliveryDetail as Detail, messages } from "@tagalong/contract";
 
 import { QueryView, ScrollScreen } from "@/components/screens";
 import { IconLine, Notice, PersonRow } from "@/components/ui";
+import { DeliveryReviews } from "@/features/reviews";
 import { LocationWarning } from "@/features/tracking";
 import type { ScreenProps } from "@/lib/navigation";
 
@@ -53,6 +54,7 @@ function PartyView({ delivery, onRefresh }: { delivery: Detail; onRefresh: () =>
       )}
       {otherParty && <PersonRow person={otherParty} caption={isShipper ? "Your Traveler" : "Shipper"} />}
       {delivery.handoverCode && delivery.actions.includes("share") && <HandoverCode code={delivery.handoverCode} />}
+      <DeliveryReviews deliveryId={delivery.id} state={delivery.state} />
       <ItemCard delivery={delivery} />
       <Timeline delivery={delivery} />
       <OtherActions delivery={delivery} />
