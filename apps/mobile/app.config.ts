@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withInfoPlist } from "expo/config-plugins";
 
 const BLUE = "#0B57C2";
 const serverUrl = process.env.SERVER_URL ?? "http://127.0.0.1:3000";
@@ -70,4 +71,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-task-manager adds the "fetch" mode, which the app has no use for.
+export default withInfoPlist(config, (mod) => {
+  mod.modResults.UIBackgroundModes = ["location"];
+  return mod;
+});

@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 
 import { MAX_PHOTO_BYTES } from "@tagalong/contract";
 
@@ -12,17 +12,31 @@ export interface Jpeg {
 const LONGEST_SIDE = 1600;
 const QUALITIES = [0.75, 0.5, 0.25];
 
+/** Decoded pictures are large and live outside the script's heap, so each is released by hand. */
+async function decodeSmall(sourceUri: string): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  try {
+    const image = await context.renderAsync();
+    const { width, height } = image;
+    if (Math.max(width, height) <= LONGEST_SIDE) return image;
+    image.release();
+    return await context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE }).renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
 /** Turns any picture that the device can read, HEIC included, into an upright JPEG within the server's limit. */
 export async function toJpeg(sourceUri: string): Promise<Jpeg> {
-  let image = await ImageManipulator.manipulate(sourceUri).renderAsync();
-  if (Math.max(image.width, image.height) > LONGEST_SIDE) {
-    const size = image.width > image.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
-    image = await ImageManipulator.manipulate(sourceUri).resize(size).renderAsync();
+  const image = await decodeSmall(sourceUri);
+  try {
+    for (const compress of QUALITIES) {
+      const { uri, base64 = "" } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+      const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+      if (bytes.length <= MAX_PHOTO_BYTES) return { uri, bytes: bytes.buffer };
+    }
+    throw new Error("The photo stays too large at the lowest quality");
+  } finally {
+    image.release();
   }
-  for (const compress of QUALITIES) {
-    const { uri, base64 = "" } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
-    const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-    if (bytes.length <= MAX_PHOTO_BYTES) return { uri, bytes: bytes.buffer };
-  }
-  throw new Error("The photo stays too large at the lowest quality");
 }

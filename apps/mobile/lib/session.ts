@@ -50,8 +50,14 @@ export function onSignOut(handler: () => unknown): void {
   signOutHandlers.add(handler);
 }
 
+let sessionsEnded = 0;
+
+/** Changes at each sign-out, so that work begun for one account is not finished for the next. */
+export const sessionNumber = (): number => sessionsEnded;
+
 /** Forgets the account on this device. */
 export async function endSession(): Promise<void> {
+  sessionsEnded++;
   useSession.setState({ user: null });
   const steps = [eraseTokens, () => AsyncStorage.removeItem(USER_KEY), ...signOutHandlers];
   await Promise.allSettled(steps.map(async (step) => step()));

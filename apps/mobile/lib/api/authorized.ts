@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 
 import { type Tokens, refreshTokens } from "@tagalong/contract";
 
-import { endSession } from "../session";
+import { endSession, sessionNumber, storedUser } from "../session";
 import { type StoredTokens, readTokens, writeTokens } from "../tokens";
 import { send } from "./axios";
 import { ApiError, isRefusal } from "./errors";
@@ -13,7 +13,8 @@ const signedOut = () => new ApiError(401, { code: "signed_out", message: "Sign i
 async function currentTokens(): Promise<StoredTokens> {
   const tokens = await readTokens();
   if (tokens) return tokens;
-  await endSession();
+  // A restored phone can have the account without its tokens.
+  if (await storedUser()) await endSession();
   throw signedOut();
 }
 
@@ -46,7 +47,9 @@ let refreshing: Promise<void> | undefined;
 const MAX_REFRESHES = 2;
 
 export async function sendAuthorized<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+  const session = sessionNumber();
   for (let refreshes = 0; ; refreshes++) {
+    if (session !== sessionNumber()) throw signedOut();
     const { accessToken } = await currentTokens();
     try {
       return await send({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });

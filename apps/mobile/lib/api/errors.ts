@@ -27,6 +27,6 @@ export const isRefusal = (error: unknown): error is ApiError =>
   error.status >= 400 &&
   error.status < 500 &&
   ![408, 429].includes(error.status) &&
-  !hasCode(error, "unexpected", "in_progress");
+  error.code !== "unexpected";
 
 export const errorMessage = (error: unknown): string => (error instanceof ApiError ? error.message : UNEXPECTED);

@@ -1,0 +1,132 @@
+import { sql } from "kysely";
+import { expect, test } from "vitest";
+
+import { listDeliveries } from "@tagalong/contract";
+
+import { deliveryIn } from "@server/testing";
+
+import { accessibilityFaults, payWith, screenshot, see, setOffline, setUpApp, tap } from "./support";
+
+const app = setUpApp();
+
+/** The last step of a request that has no draft yet. */
+async function readyToPay() {
+  const { id, shipper } = await deliveryIn(app.server, "cancelled");
+  const page = await app.open(shipper, `requests/new?fromDeliveryId=${id}`);
+  await see(page, "Step 6 of 6");
+  /** Each Delivery that the form has made, with the number of holds on the card for it. */
+  async function made() {
+    const { items } = await shipper.call(listDeliveries, { query: { role: "shipper" } });
+    const holds = async (deliveryId) =>
+      (await sql`select 1 from gateway.holds where reference = ${deliveryId}`.execute(app.server.context.db)).rows
+        .length;
+    return Promise.all(
+      items.filter((item) => item.id !== id).map(async (item) => ({ state: item.state, holds: await holds(item.id) })),
+    );
+  }
+  return { page, made };
+}
+
+/** The server gets every such request, and the app never hears back. */
+const loseReplies = (page, url) =>
+  page.route(url, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
+const paid = (page) => page.waitForURL("**/app/deliveries/*");
+
+test("a decline shows in the sheet and keeps the draft, which another card then pays", async () => {
+  const { page, made } = await readyToPay();
+  await payWith(page, "0002");
+  await see(page, "Your card was declined");
+  await see(page, "Test mode");
+  await screenshot(page, "payment-declined");
+  expect(await accessibilityFaults(page)).toEqual([]);
+  expect(await made()).toEqual([{ state: "draft", holds: 0 }]);
+
+  await page.getByRole("radio", { name: "4242" }).click();
+  await tap(page, "Pay $13.00");
+  await paid(page);
+  expect(await made()).toEqual([{ state: "open", holds: 1 }]);
+});
+
+test("a card that keeps timing out leaves a draft; one timeout is retried unseen", async () => {
+  const { page, made } = await readyToPay();
+  await payWith(page, "0119");
+  await see(page, "The payment timed out");
+  expect(await made()).toEqual([{ state: "draft", holds: 0 }]);
+
+  await page.getByRole("radio", { name: "0101" }).click();
+  await tap(page, "Pay $13.00");
+  await paid(page);
+  expect(await made()).toEqual([{ state: "open", holds: 1 }]);
+});
+
+test("field case: several holds on one card, when Pay is tapped three times", async () => {
+  const { page, made } = await readyToPay();
+  await tap(page, "Pay");
+  await page.getByRole("button", { name: "Pay $13.00" }).evaluate((button) => [1, 2, 3].forEach(() => button.click()));
+  await paid(page);
+  expect(await made()).toEqual([{ state: "open", holds: 1 }]);
+});
+
+test("paying offline is refused at once, and works when the connection returns", async () => {
+  const { page, made } = await readyToPay();
+  await setOffline(page, true);
+  await payWith(page);
+  await see(page, "You're offline");
+  await screenshot(page, "payment-offline");
+  expect(await made()).toEqual([]);
+
+  await setOffline(page, false);
+  await tap(page, "Pay $13.00");
+  await paid(page);
+  expect(await made()).toEqual([{ state: "open", holds: 1 }]);
+});
+
+test("lost replies and restarts make one draft and one hold", async () => {
+  const { page, made } = await readyToPay();
+  await loseReplies(page, "**/deliveries");
+  await payWith(page);
+  await see(page, "You're offline");
+  expect(await made()).toEqual([{ state: "draft", holds: 0 }]);
+
+  await page.unrouteAll();
+  await loseReplies(page, "**/pay");
+  await page.reload();
+  await payWith(page);
+  await see(page, "You're offline");
+  expect(await made()).toEqual([{ state: "open", holds: 1 }]);
+
+  await page.reload();
+  await see(page, "This request is already paid for");
+  await paid(page);
+  expect(await made()).toEqual([{ state: "open", holds: 1 }]);
+});
+
+test("paying again after a lost reply finds the payment made", async () => {
+  const { page, made } = await readyToPay();
+  await loseReplies(page, "**/pay");
+  await payWith(page);
+  await see(page, "You're offline");
+  await tap(page, "Pay $13.00");
+  await paid(page);
+  expect(await made()).toEqual([{ state: "open", holds: 1 }]);
+});
+
+test("with the server out of reach, a cold start shows the cached list and signs nobody out", async () => {
+  const { shipper } = await deliveryIn(app.server, "accepted");
+  const page = await app.open(shipper);
+  await page.waitForFunction(() => localStorage.getItem("query-cache")?.includes("12 Sample Street"));
+  await page.route(
+    ({ pathname }) => !pathname.startsWith("/app/"),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await see(page, "12 Sample Street");
+  await page.getByRole("tab", { name: "Past" }).click();
+  await see(page, "You're offline");
+  await screenshot(page, "home-offline");
+  expect(await page.evaluate(() => localStorage.getItem("tokens"))).toContain(shipper.tokens.refreshToken);
+});
