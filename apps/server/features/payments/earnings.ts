@@ -68,10 +68,10 @@ function releaseEarnings({ db, clock }: Context): Promise<number> {
       .updateTable("ledgerEntries")
       .set({ status: "available" })
       .where(sql<boolean>`id = any(array(${due.forUpdate().skipLocked()}))`)
-      .returning(["userId", "deliveryId", "amountCents"])
+      .returning(["userId", "deliveryId", "amountCents", "position"])
       .execute();
     // Two servers that took wallets in different orders could deadlock.
-    released.sort((a, b) => a.userId.localeCompare(b.userId));
+    released.sort((a, b) => a.userId.localeCompare(b.userId) || a.position - b.position);
     for (const { userId, deliveryId, amountCents: cents } of released) {
       await post(tx, now, { kind: "release", userId, deliveryId, cents });
       const words = { title: `${formatCents(cents)} is now available`, body: "You can pay it out from your wallet." };

@@ -13,6 +13,6 @@ export { readDeliveryMoney } from "./receipt";
 export { paymentRoutes } from "./routes";
 export { freezeMoney, settleDelivery } from "./settlement";
 export { canWriteOff, retryPayment, writeOffPayment } from "./stuck";
-export { choosePayoutMethod } from "./wallet";
+export { choosePayoutMethod, readWallet } from "./wallet";
 
 export const paymentTasks: DueTask[] = [duePayments, dueEarnings, duePayouts];

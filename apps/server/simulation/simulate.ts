@@ -1,0 +1,99 @@
+import { DAY, HOUR, MINUTE } from "@tagalong/contract";
+
+import type { Context } from "@server/context";
+import { finishDueWork } from "@server/due-work";
+import { runAudit } from "@server/features/audit";
+import { deliveryTasks } from "@server/features/deliveries";
+import { paymentTasks } from "@server/features/payments";
+import { digest } from "@server/lib/secrets";
+import { startTestServer } from "@server/testing";
+
+import { type Cast, createCast, operating, withdrawing, workTheDesk } from "./cast";
+import { type Script, deliveryStory } from "./delivery-story";
+import { reckon } from "./reckoning";
+import { type Weather, World, calm, stormy } from "./world";
+
+export interface Run {
+  seed: number;
+  /** How many the dice make up, or a script for each. */
+  deliveries: number | Script[];
+  /** Without one, the embedded database. */
+  clusterUrl: string | undefined;
+  weather?: Weather;
+  /** Changes what the server is given, to show that a faulty server is caught. */
+  sabotage?(context: Context): Partial<Context>;
+}
+
+export interface Outcome {
+  problems: string[];
+  tally: Record<string, number>;
+  /** Of the whole journal, in order: equal for two runs of one seed. */
+  fingerprint: string;
+}
+
+const LONGEST_LULL_MS = 3 * HOUR;
+const tasks = [...deliveryTasks, ...paymentTasks];
+
+const runDueWork = (world: World): Promise<boolean> => world.run((context) => finishDueWork(context, tasks));
+
+async function audit({ db }: World): Promise<string[]> {
+  return (await runAudit(db)).checks.flatMap(({ problems }) => problems);
+}
+
+/** Plays the stories in time order. Due work cuts in at random, and so do audits, which must hold at any moment. */
+async function playStories(world: World, auditChance: number): Promise<string[]> {
+  let dueWorkAt = world.time;
+  for (let next = world.stories[0]; next; next = world.stories[0]) {
+    world.time = Math.max(world.time, Math.min(next.at, dueWorkAt));
+    if (next.at >= dueWorkAt) {
+      await runDueWork(world);
+      dueWorkAt = world.time + world.dice.between(1, world.dice.oneOf([2 * MINUTE, HOUR, LONGEST_LULL_MS]));
+      continue;
+    }
+    world.stories.shift();
+    const step = await next.story.next();
+    if (!step.done) world.begin(next.story, step.value);
+    const problems = world.dice.chance(auditChance) ? await audit(world) : [];
+    if (problems.length > 0) return problems;
+  }
+  return [];
+}
+
+/** With no more faults, everything must come to rest: an expiry, a day of retries, a write-off and its void. */
+async function calmDown(world: World, cast: Cast): Promise<void> {
+  world.weather = calm;
+  for (let lull = 0; lull < 8; lull += 1) {
+    world.time += DAY / 2;
+    await runDueWork(world);
+    await workTheDesk(world, cast);
+  }
+}
+
+async function play(world: World, deliveries: Run["deliveries"]): Promise<string[]> {
+  const scripts = typeof deliveries === "number" ? Array<undefined>(deliveries).fill(undefined) : deliveries;
+  const cast = await createCast(world, 3 + Math.floor(scripts.length / 25));
+  for (const script of scripts) world.begin(deliveryStory(world, cast, script), world.dice.between(0, DAY));
+  for (const { id } of cast.members) world.begin(withdrawing(world, cast, id), 0);
+  world.begin(operating(world, cast), 0);
+
+  const problems = await playStories(world, 1 / scripts.length);
+  if (problems.length > 0) return problems;
+  await calmDown(world, cast);
+  return [...(await audit(world)), ...(await reckon(world.db, cast))];
+}
+
+/** One run, on a database of its own. */
+export async function simulate({ seed, deliveries, clusterUrl, weather = stormy, sabotage }: Run): Promise<Outcome> {
+  const server = await startTestServer({ clusterUrl, settings: { LOG_LEVEL: "silent" } });
+  try {
+    return await server.context.db.connection().execute(async (db) => {
+      const world = new World(server.context, db, seed, weather);
+      Object.assign(world.context, sabotage?.({ ...world.context }));
+      const problems = await play(world, deliveries).catch((error: Error) => [`${error.stack}`]);
+      const journal = await db.selectFrom("postings").selectAll().orderBy("id").execute();
+      return { problems, tally: world.tally, fingerprint: digest(JSON.stringify(journal)) };
+    });
+  } finally {
+    await server.close();
+  }
+}
