@@ -57,14 +57,17 @@ async function playInProcess(cluster: string, share: { seed: number; deliveries:
 }
 
 async function playAll(): Promise<void> {
-  const postgres = findPostgres() ? await startPostgres({ fsync: "off", full_page_writes: "off" }) : undefined;
+  // Round trips are most of the work, and cost less over a socket file than over TCP.
+  const config = { fsync: "off", full_page_writes: "off", unix_socket_directories: "/tmp" };
+  const postgres = findPostgres() ? await startPostgres(config) : undefined;
+  const cluster = postgres ? `${postgres.url}?host=${config.unix_socket_directories}` : "";
   if (!postgres) console.log("PostgreSQL is not installed, so this runs on the embedded database, which is slower.");
   const tally: Record<string, number> = {};
   let played = 0;
   let failures = 0;
 
   async function playAndReport(share: { seed: number; deliveries: number }): Promise<void> {
-    for (const { seed, problems, tally: events } of await playInProcess(postgres?.url ?? "", share)) {
+    for (const { seed, problems, tally: events } of await playInProcess(cluster, share)) {
       for (const [event, times] of Object.entries(events)) tally[event] = (tally[event] ?? 0) + times;
       if (problems.length === 0) continue;
       failures += 1;
