@@ -6,7 +6,7 @@ import { type Browser, chromium } from "playwright-core";
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 /** The setting, else one on PATH, else Playwright's own. */
-function findChromium(): string | undefined {
+export function findChromium(): string | undefined {
   const folders = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
