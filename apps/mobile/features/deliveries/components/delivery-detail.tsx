@@ -54,7 +54,7 @@ function PartyView({ delivery, onRefresh }: { delivery: Detail; onRefresh: () =>
       )}
       {otherParty && <PersonRow person={otherParty} caption={isShipper ? "Your Traveler" : "Shipper"} />}
       {delivery.handoverCode && delivery.actions.includes("share") && <HandoverCode code={delivery.handoverCode} />}
-      <DeliveryReviews deliveryId={delivery.id} state={delivery.state} />
+      <DeliveryReviews delivery={delivery} />
       <ItemCard delivery={delivery} />
       <Timeline delivery={delivery} />
       <OtherActions delivery={delivery} />
