@@ -126,7 +126,7 @@ test("going back, leaving and reloading lose nothing; a saved draft is resumed, 
   await tap(page, "Continue");
   await tap(page, /^Price/);
   await type(page, "Your fee", "20");
-  await nextStep(page, 6);
+  await tap(page, "Done");
   await tap(page, "Save as a draft");
   await page.waitForURL("**/home?group=drafts");
   await see(page, "$20.00");

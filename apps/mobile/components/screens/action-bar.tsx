@@ -1,14 +1,15 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { column, space, useAppTheme } from "@/lib/theme";
 
-/** A screen's `footer`: its pills share the width, and wrap when their words do not fit. */
+/** A screen's `footer`: its pills share the width, and stack when the text is large. */
 export function ActionBar({ children }: { children: ReactNode }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const pills = Children.map(children, (pill) => pill && <View style={styles.slot}>{pill}</View>);
+  const slot = [styles.slot, useWindowDimensions().fontScale > 1.3 && styles.stacked];
+  const pills = Children.map(children, (pill) => pill && <View style={slot}>{pill}</View>);
   return (
     <View
       style={[
@@ -31,5 +32,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.page,
     paddingVertical: space.md,
   },
-  slot: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
+  slot: { flexGrow: 1, flexBasis: "40%" },
+  stacked: { flexBasis: "100%" },
 });

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react";
-import { BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { IconButton, Portal, Text } from "react-native-paper";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIsFocused } from "@react-navigation/native";
 
+import { useOverlay } from "@/lib/overlay";
 import { MIN_TARGET, column, space, useAppTheme } from "@/lib/theme";
 
 interface SheetProps {
@@ -26,14 +27,7 @@ function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: 200 })), [offset]);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  const overlay = useOverlay(onDismiss);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -50,6 +44,8 @@ function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
     >
       <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
       <Animated.View
+        ref={overlay}
+        tabIndex={-1}
         role="dialog"
         aria-modal
         aria-label={title}
@@ -75,7 +71,7 @@ function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
   );
 }
 
-/** A sheet over the screen, closed by its button, the backdrop, a drag down or Android's Back. */
+/** A sheet over the screen, closed by its button, the backdrop, a drag down, Escape or Android's Back. */
 export function Sheet({ visible, ...sheet }: SheetProps & { visible: boolean }) {
   const isFocused = useIsFocused();
   if (!visible || !isFocused) return null;
@@ -88,7 +84,15 @@ export function Sheet({ visible, ...sheet }: SheetProps & { visible: boolean }) 
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: "flex-end" },
-  sheet: { ...column, flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24, overflow: "hidden" },
+  sheet: {
+    ...column,
+    flexShrink: 1,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    overflow: "hidden",
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
   head: {
     flexDirection: "row",
     alignItems: "center",

@@ -23,6 +23,8 @@ export const STEPS = [
   { title: "Pay", fields: [] },
 ] as const satisfies { title: string; fields: FieldName[] }[];
 
+export const SUMMARY = STEPS.length - 1;
+
 export const fieldsOfStep = (step: number): readonly FieldName[] => STEPS[step]?.fields ?? [];
 
 const rules = deliveryTermsInput.shape;

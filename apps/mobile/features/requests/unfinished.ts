@@ -49,6 +49,7 @@ export class OpenRequest {
   /** From here on the form belongs to its draft, and "Send" starts a blank one. */
   async becomeDraft(draftId: string): Promise<void> {
     const earlier = this.origin;
+    if (earlier.draftId) return;
     this.origin = { draftId };
     await this.change({ creation: undefined });
     await eraseUnfinished(this.userId, earlier);

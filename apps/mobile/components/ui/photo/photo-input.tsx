@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { ActivityIndicator, Icon, IconButton, Text, TouchableRipple } from "react-native-paper";
+import { ActivityIndicator, Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { Image } from "expo-image";
 
@@ -27,13 +27,11 @@ export function PhotoInput({ urls, onChange, max }: PhotoInputProps) {
   const send = (photo: Jpeg | null) => photo && upload.mutate(photo, { onSuccess: (url) => onChange([...urls, url]) });
   const removeButton = (label: string, onPress: () => void) =>
     !upload.isPending && (
-      <IconButton
-        icon="close-circle"
-        iconColor="white"
-        accessibilityLabel={label}
-        onPress={onPress}
-        style={styles.remove}
-      />
+      <TouchableRipple borderless role="button" aria-label={label} onPress={onPress} style={styles.remove}>
+        <View style={styles.cross}>
+          <Icon source="close" size={16} color="white" />
+        </View>
+      </TouchableRipple>
     );
 
   return (
@@ -88,10 +86,10 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: 0,
     right: 0,
-    margin: 0,
     width: MIN_TARGET,
     height: MIN_TARGET,
-    backgroundColor: "rgba(0, 0, 0, 0.35)",
-    borderRadius: RADIUS,
+    alignItems: "flex-end",
+    padding: space.xs,
   },
+  cross: { padding: space.xs, borderRadius: RADIUS, backgroundColor: "rgba(0, 0, 0, 0.65)" },
 });

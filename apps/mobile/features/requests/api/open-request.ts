@@ -5,11 +5,9 @@ import { getDelivery } from "@tagalong/contract";
 import { ApiError, call, hasCode } from "@/lib/api";
 import { useMe } from "@/lib/session";
 
-import { STEPS } from "../request-rules";
+import { SUMMARY } from "../request-rules";
 import { blankRequest, repeatOf, valuesOfDraft } from "../request-values";
 import { type Origin, type Unfinished, eraseUnfinished, readUnfinished } from "../unfinished";
-
-const SUMMARY = STEPS.length - 1;
 
 async function startingPoint(userId: string, origin: Origin): Promise<Unfinished | { paidId: string }> {
   const kept = await readUnfinished(userId, origin);

@@ -10,13 +10,14 @@ async function createDraft(request: OpenRequest, terms: DeliveryTerms): Promise<
   const creation = request.state.creation ?? { idempotencyKey: randomUUID(), body: terms };
   await request.change({ creation });
   try {
-    const draft = await call(createDelivery, creation);
+    const created = await call(createDelivery, creation);
+    const draft = creation.body === terms ? created : await replaceTerms(created.id, terms);
     await request.becomeDraft(draft.id);
-    return creation.body === terms ? draft : await replaceTerms(draft.id, terms);
+    return draft;
   } catch (error) {
-    if (!isRefusal(error) || request.origin.draftId) throw error;
+    if (!isRefusal(error)) throw error;
     await request.change({ creation: undefined });
-    // What was refused may be an earlier try, whose window has passed since.
+    // What was refused may be an earlier try, whose window has passed or whose draft was discarded since.
     if (creation.body !== terms) return createDraft(request, terms);
     throw error;
   }

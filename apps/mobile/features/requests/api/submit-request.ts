@@ -3,9 +3,12 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { type DeliveryTerms, payDelivery } from "@tagalong/contract";
 
 import { call } from "@/lib/api";
+import { toast } from "@/lib/toast";
 
 import type { OpenRequest } from "../unfinished";
 import { saveDraft } from "./save-draft";
+
+export const ALREADY_PAID = "This request is already paid for";
 
 /** Saves the draft and, given a card, pays for it. */
 export function useSubmitRequest(request: OpenRequest, onDraft: (draftId: string) => void) {
@@ -14,7 +17,8 @@ export function useSubmitRequest(request: OpenRequest, onDraft: (draftId: string
     mutationFn: async ({ terms, paymentMethod }: { terms: DeliveryTerms; paymentMethod?: string }) => {
       let delivery = await saveDraft(request, terms);
       onDraft(delivery.id);
-      if (paymentMethod && delivery.state === "draft") {
+      if (delivery.state !== "draft") toast.info(ALREADY_PAID);
+      else if (paymentMethod) {
         delivery = await call(payDelivery, { params: { id: delivery.id }, body: { paymentMethod } });
       }
       await request.close();

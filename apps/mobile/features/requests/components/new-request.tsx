@@ -7,12 +7,13 @@ import type { ScreenProps } from "@/lib/navigation";
 import { toast } from "@/lib/toast";
 
 import { useStartingPoint } from "../api/open-request";
+import { ALREADY_PAID } from "../api/submit-request";
 import { RequestSteps } from "./request-steps";
 
 function AlreadyPaid({ id }: { id: string }) {
   const navigation = useNavigation();
   useEffect(() => {
-    toast.info("This request is already paid for");
+    toast.info(ALREADY_PAID);
     navigation.dispatch(StackActions.replace("DeliveryDetail", { id }));
   }, [navigation, id]);
   return null;

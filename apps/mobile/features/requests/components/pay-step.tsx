@@ -66,7 +66,7 @@ export function PayStep({ top, request, steps: { form, step, goTo, showProblems 
 
   return (
     <ScrollScreen top={top} footer={footer}>
-      <RequestSummary values={values} feeCents={feeCents} onEdit={goTo} />
+      <RequestSummary values={values} feeCents={feeCents} onEdit={(edited) => goTo(edited, true)} />
       <Notice icon="shield-check-outline">
         Your card is held now and charged on delivery. Cancelling is free until a Traveler accepts, and{" "}
         {formatCents(CANCEL_PENALTY_CENTS)} after.

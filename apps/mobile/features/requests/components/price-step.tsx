@@ -17,7 +17,7 @@ export function PriceStep({ form }: { form: RequestForm }) {
   const typed = typedFeeOf(values);
   const feeCents = typedFee.safeParse(typed).data;
   const hint = feeCents
-    ? `The Traveler earns ${formatCents(travelerShareCents(feeCents))}. A higher fee is taken sooner.`
+    ? `The Traveler earns ${formatCents(travelerShareCents(feeCents))}. A higher fee draws more interest.`
     : `At least ${formatCents(MIN_FEE_CENTS)}.`;
 
   return (

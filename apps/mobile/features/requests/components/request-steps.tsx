@@ -38,7 +38,7 @@ export function RequestSteps({ origin, start }: { origin: Origin; start: Unfinis
   const footer = (
     <ActionBar>
       {step > 0 && <Pill mode="outlined" label="Previous" disabled={isUploading} onPress={() => goTo(step - 1)} />}
-      <Pill label="Next" disabled={isUploading} onPress={next} />
+      <Pill label={steps.isAmending ? "Done" : "Next"} disabled={isUploading} onPress={next} />
     </ActionBar>
   );
 

@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider, Icon, Text, TouchableRipple } from "react-native-paper";
 
@@ -23,22 +22,25 @@ export function RequestSummary({ values, feeCents, onEdit }: RequestSummaryProps
   const { readyAt, deliverBy } = windowOf(values, new Date());
   const photos = values.photoUrls.length;
   const item = [
-    values.itemTitle,
     `Size ${values.sizeClass}`,
     `${typedWeight.safeParse(values.weightKg).data} kg`,
     ...(photos > 0 ? [photos === 1 ? "1 photo" : `${photos} photos`] : []),
   ];
-  const lines: { icon: string; color?: string; text: ReactNode }[] = [
+  const lines: { icon: string; color?: string; text?: string; detail?: string }[] = [
     { icon: "circle-slice-8", color: colors.success, text: values.pickup?.label },
     { icon: "map-marker", color: colors.error, text: values.dropoff?.label },
-    { icon: "package-variant-closed", text: item.join(" · ") },
+    {
+      icon: "package-variant-closed",
+      text: values.itemTitle,
+      detail: [item.join(" · "), values.note].join("\n").trim(),
+    },
     { icon: "clock-outline", text: formatWindow(readyAt, deliverBy) },
     { icon: "cash", text: formatCents(feeCents) },
   ];
 
   return (
     <Card>
-      {lines.map(({ icon, color = colors.onSurfaceVariant, text }, step) => (
+      {lines.map(({ icon, color = colors.onSurfaceVariant, text, detail }, step) => (
         <View key={icon} style={styles.entry}>
           {step > 0 && <Divider />}
           <TouchableRipple role="button" accessibilityHint="Changes it" onPress={() => onEdit(step)}>
@@ -47,6 +49,7 @@ export function RequestSummary({ values, feeCents, onEdit }: RequestSummaryProps
               <View style={styles.words}>
                 <QuietText variant="labelMedium">{STEPS[step]?.title}</QuietText>
                 <Text variant="bodyLarge">{text}</Text>
+                {detail && <QuietText numberOfLines={3}>{detail}</QuietText>}
               </View>
               <Icon source="pencil-outline" size={20} color={colors.primary} />
             </View>

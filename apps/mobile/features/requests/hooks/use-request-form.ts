@@ -3,7 +3,7 @@ import { type UseFormReturn, useForm } from "react-hook-form";
 
 import { zodResolver } from "@hookform/resolvers/zod";
 
-import { type Problems, fieldsOfStep, firstStepWith, stepInput } from "../request-rules";
+import { type Problems, SUMMARY, fieldsOfStep, firstStepWith, stepInput } from "../request-rules";
 import type { RequestValues } from "../request-values";
 import type { OpenRequest } from "../unfinished";
 
@@ -11,6 +11,8 @@ export type RequestForm = UseFormReturn<RequestValues>;
 
 export function useRequestForm(request: OpenRequest) {
   const [step, setStep] = useState(request.state.step);
+  // Someone who came from the summary to change one thing goes straight back to it.
+  const [isAmending, setIsAmending] = useState(false);
   const form = useForm({ resolver: zodResolver(stepInput(step)), defaultValues: request.state.values });
 
   useEffect(
@@ -27,7 +29,8 @@ export function useRequestForm(request: OpenRequest) {
     [form, request, step],
   );
 
-  function goTo(next: number): void {
+  function goTo(next: number, amending = false): void {
+    setIsAmending(amending);
     form.reset(form.getValues());
     setStep(next);
     void request.change({ step: next });
@@ -37,10 +40,11 @@ export function useRequestForm(request: OpenRequest) {
   function showProblems(problems: Problems): boolean {
     const failed = firstStepWith(problems);
     if (failed < 0) return false;
-    goTo(failed);
+    goTo(failed, true);
     for (const field of fieldsOfStep(failed)) if (problems[field]) form.setError(field, { message: problems[field] });
     return true;
   }
 
-  return { form, step, goTo, showProblems, next: form.handleSubmit(() => goTo(step + 1)) };
+  const next = form.handleSubmit(() => goTo(isAmending ? SUMMARY : step + 1));
+  return { form, step, isAmending, goTo, showProblems, next };
 }
