@@ -3,6 +3,8 @@ import { gzipSync } from "node:zlib";
 
 import { beforeAll, expect, test } from "vitest";
 
+import { createReview } from "@tagalong/contract";
+
 import { deliveryIn } from "@server/testing";
 
 import { paths } from "../apps/mobile/lib/navigation";
@@ -22,7 +24,7 @@ beforeAll(async () => {
     displayName: "Sample Person With A Rather Long Name",
   });
   const { id, traveler } = await deliveryIn(app.server, "delivered", { shipper: user });
-  const review = await reviewOf(traveler, id);
+  const review = await traveler.call(createReview, { params: { id }, body: { stars: 4 } });
   parameters = {
     DeliveryDetail: { id },
     Chat: { id },
@@ -31,6 +33,7 @@ beforeAll(async () => {
     JobDetail: await deliveryIn(app.server, "open"),
     PublicProfile: traveler,
     Report: { kind: "user", id: traveler.id },
+    Sanction: { kind: "user", id: traveler.id },
     OperatorCase: await deliveryIn(app.server, "disputed"),
   };
 });

@@ -4,7 +4,7 @@ import { registerRootComponent } from "expo";
 
 import { Root } from "@/app/root";
 
-import "@/features/tracking";
+import "@/app/background";
 import "@/lib/animated";
 import "@/lib/offline-start";
 
