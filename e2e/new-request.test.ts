@@ -116,6 +116,12 @@ test("going back, leaving and reloading lose nothing; a saved draft is resumed, 
   await page.getByRole("radio", { name: "Later" }).click();
   await page.getByRole("radio", { name: "Pick a time" }).click();
   await inspect(page, "request-time-narrow");
+  await tap(page, /^Deliver by time/);
+  await screenshot(page, "time-picker-narrow");
+  await tap(page, "Ok");
+  await tap(page, /^Deliver by day/);
+  await screenshot(page, "day-picker-narrow");
+  await tap(page, "Save");
   await nextStep(page, 5);
   await nextStep(page, 6);
   await tap(page, "Save as a draft");
