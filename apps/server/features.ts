@@ -1,4 +1,5 @@
 import type { Context, DueTask } from "./context";
+import { accountRoutes } from "./features/account";
 import { authRoutes, authTasks } from "./features/auth";
 import { chatRoutes } from "./features/chat";
 import { deliveryRoutes, deliveryTasks } from "./features/deliveries";
@@ -21,6 +22,7 @@ import { forgetOldReplies } from "./http/idempotency";
 export const featureRoutes: ((api: Api, context: Context) => void | Promise<void>)[] = [
   authRoutes,
   userRoutes,
+  accountRoutes,
   photoRoutes,
   noticeRoutes,
   mapRoutes,

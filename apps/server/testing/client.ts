@@ -37,7 +37,7 @@ export interface TestUser extends TestClient {
   tokens: Tokens;
 }
 
-function toRequest(endpoint: Endpoint, input: Input<Required<Endpoint>>): InjectOptions {
+export function toRequest(endpoint: Endpoint, input: Input<Required<Endpoint>>): InjectOptions {
   const { params, query, body, idempotencyKey } = input;
   const given = Object.entries(query ?? {}).filter(([, value]) => value !== undefined);
   return {

@@ -1,9 +1,9 @@
 import {
   CANCEL_PENALTY_CENTS,
   CARRYING_STATES,
-  DAY,
   type Delivery,
   type DeliveryAction,
+  EARNING_HOLD_MS,
   MAX_CODE_ATTEMPTS,
   type Move,
   after,
@@ -21,7 +21,7 @@ export const codeAttemptsLeft = ({ wrongCodes }: DeliveryRow): number => MAX_COD
 
 /** The Shipper has as long as the Traveler's earning is held. */
 export const inContestWindow = ({ deliveredAt }: DeliveryRow, now: Date): boolean =>
-  deliveredAt !== null && now < after(deliveredAt, DAY);
+  deliveredAt !== null && now < after(deliveredAt, EARNING_HOLD_MS);
 
 export function actionsFor(
   row: DeliveryRow,

@@ -1,5 +1,7 @@
 import { sql } from "kysely";
 
+import { EARNING_HOLD_MS, before } from "@tagalong/contract";
+
 import type { Database, Transaction } from "@server/adapters/database";
 import { releasePhotos } from "@server/features/photos";
 
@@ -22,8 +24,13 @@ export const blankedTerms = {
 
 const isPartyTo = (userId: string) => sql<boolean>`(shipper_id = ${userId} or traveler_id = ${userId})`;
 
-export async function hasActiveDelivery(db: Database, userId: string): Promise<boolean> {
-  const active = db.selectFrom("deliveries").select("id").where(isPartyTo(userId)).where("listGroup", "=", "active");
+/** From `open` until it ends and, once delivered, for as long as the Shipper can still report a problem. */
+export async function hasActiveDelivery(db: Database, now: Date, userId: string): Promise<boolean> {
+  const active = db
+    .selectFrom("deliveries")
+    .select("id")
+    .where(isPartyTo(userId))
+    .where((eb) => eb.or([eb("listGroup", "=", "active"), eb("deliveredAt", ">", before(now, EARNING_HOLD_MS))]));
   return (await active.limit(1).executeTakeFirst()) !== undefined;
 }
 

@@ -10,5 +10,5 @@ export { notYourStep } from "./moves";
 export { pay } from "./paying";
 export { deliveryRoutes } from "./routes";
 export { findDelivery, lockDelivery } from "./rows";
-export { dropoffOf, jobColumns, pickupOf, toDelivery, toJob } from "./view";
+export { dropoffOf, pickupOf, toDelivery } from "./view";
 export { chatIsOpen, findOwnDelivery, requireParty } from "./visibility";

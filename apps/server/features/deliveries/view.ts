@@ -15,30 +15,8 @@ export const dropoffOf = (row: DeliveryRow): Place => ({
   label: row.dropoffLabel,
 });
 
-/** All that the view of an open job needs. */
-export const jobColumns = [
-  "id",
-  "shipperId",
-  "pickupLat",
-  "pickupLng",
-  "pickupArea",
-  "dropoffLat",
-  "dropoffLng",
-  "dropoffArea",
-  "itemTitle",
-  "sizeClass",
-  "weightKg",
-  "photoIds",
-  "readyAt",
-  "deliverBy",
-  "distanceKm",
-  "feeCents",
-  "createdAt",
-  "updatedAt",
-] as const;
-
 /** An open job as any signed-in user may see it. */
-export const toJob = (row: Pick<DeliveryRow, (typeof jobColumns)[number]>, shipper: Person): Delivery => ({
+const toJob = (row: DeliveryRow, shipper: Person): Delivery => ({
   id: row.id,
   state: "open",
   viewerRole: "visitor",

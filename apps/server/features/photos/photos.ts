@@ -75,3 +75,7 @@ export async function releasePhotos(db: Database, sweepAt: Date, ids: (string | 
     .where((eb) => eb("id", "=", eb.fn.any(eb.val(present))))
     .execute();
 }
+
+export async function releasePhotosOf(db: Database, sweepAt: Date, ownerId: string): Promise<void> {
+  await db.updateTable("photos").set({ sweepAt }).where("ownerId", "=", ownerId).execute();
+}

@@ -1,0 +1,127 @@
+import * as api from "@tagalong/contract";
+
+import { sampleTerms } from "@server/testing";
+
+const everywhere = (status) => Array(9).fill(status).join(" ");
+const hidden = everywhere(404);
+const partiesOnly = { shipper: everywhere(200), traveler: "404 404 200 200 200 200 200 200 200" };
+const withPhoto = (extra) => async (scene) => ({
+  body: { ...extra?.(scene), photoUrl: await scene.viewer.uploadPhoto() },
+});
+
+/**
+ * The status that each viewer gets in each state. The columns are, in order: draft, open, accepted, picked_up,
+ * in_transit, delivered, cancelled, expired, disputed. The Traveler is a stranger until the job is accepted.
+ * Unless a row says otherwise, a guest gets 401, a stranger 404, and an operator whatever a stranger gets.
+ */
+export const deliveryTable = [
+  {
+    route: api.getDelivery,
+    shipper: everywhere(200),
+    traveler: "404 200 200 200 200 200 200 200 200",
+    stranger: "404 200 404 404 404 404 404 404 404",
+  },
+  {
+    route: api.editDraft,
+    input: ({ server }) => ({ body: sampleTerms(server) }),
+    shipper: "200 409 409 409 409 409 409 409 409",
+    traveler: "404 404 403 403 403 403 403 403 403",
+  },
+  {
+    route: api.discardDraft,
+    shipper: "204 409 409 409 409 409 409 409 409",
+    traveler: "404 404 403 403 403 403 403 403 403",
+  },
+  {
+    route: api.payDelivery,
+    input: () => ({ body: { paymentMethod: "card_ok" } }),
+    shipper: everywhere(200),
+    traveler: "404 404 403 403 403 403 403 403 403",
+  },
+  {
+    route: api.acceptDelivery,
+    shipper: everywhere(403),
+    traveler: "404 200 200 200 200 200 409 409 200",
+    stranger: "404 200 409 409 409 409 409 409 409",
+  },
+  {
+    route: api.cancelDelivery,
+    shipper: "409 200 200 409 409 409 200 409 409",
+    traveler: "404 404 200 409 409 409 409 409 409",
+  },
+  {
+    route: api.pickUpDelivery,
+    input: withPhoto(),
+    shipper: everywhere(403),
+    traveler: "404 404 200 200 200 409 409 409 409",
+  },
+  {
+    route: api.handOverDelivery,
+    input: withPhoto(({ delivery }) => ({ code: delivery.handoverCode })),
+    shipper: everywhere(403),
+    traveler: "404 404 409 200 200 200 409 409 409",
+  },
+  {
+    route: api.reportProblem,
+    input: () => ({ body: { reason: "Damaged" } }),
+    shipper: "409 409 409 200 200 200 409 409 409",
+    traveler: "404 404 409 200 200 409 409 409 409",
+  },
+  {
+    route: api.uploadPings,
+    input: () => ({ body: [] }),
+    shipper: everywhere(403),
+    traveler: "404 404 409 200 200 409 409 409 409",
+  },
+  { route: api.listPings, ...partiesOnly },
+  { route: api.getProgress, ...partiesOnly },
+  { route: api.getReceipt, ...partiesOnly },
+  { route: api.getDeliveryReviews, ...partiesOnly },
+  ...[{ route: api.listMessages }, { route: api.sendMessage, input: () => ({ body: { body: "Hello" } }) }].map(
+    (row) => ({
+      ...row,
+      shipper: "409 409 200 200 200 200 200 200 200",
+      traveler: "404 404 200 200 200 200 200 200 200",
+    }),
+  ),
+  {
+    route: api.markMessagesRead,
+    input: () => ({ body: { upTo: 1 } }),
+    shipper: everywhere(204),
+    traveler: "404 404 204 204 204 204 204 204 204",
+  },
+  {
+    route: api.createReview,
+    input: () => ({ body: { stars: 4 } }),
+    shipper: "409 409 409 409 409 200 409 409 409",
+    traveler: "404 404 409 409 409 200 409 409 409",
+  },
+  {
+    route: { method: "GET", path: "/photos/:id" },
+    input: ({ delivery }) => ({ params: { id: delivery.photoUrls[0].split("/").at(-1) } }),
+    shipper: everywhere(200),
+    traveler: "404 200 200 200 200 200 200 200 200",
+    stranger: "404 200 404 404 404 404 404 404 404",
+    operator: "404 200 404 404 404 404 404 404 200",
+  },
+  {
+    route: { method: "GET", path: "/t/:token" },
+    input: ({ delivery }) => ({ params: { token: delivery.trackingUrl.split("/").at(-1) } }),
+    ...Object.fromEntries(
+      ["guest", "stranger", "traveler", "shipper"].map((viewer) => [viewer, "404 200 200 200 200 200 200 200 200"]),
+    ),
+  },
+  { route: api.getDisputeCase, operator: "404 404 404 404 404 404 404 404 200" },
+  {
+    route: api.resolveDisputeCase,
+    input: () => ({ body: { outcome: "cancelled", refundCents: 1300, travelerPayCents: 0, reason: "Lost" } }),
+    operator: "404 404 404 404 404 404 404 404 200",
+  },
+].map((row) => ({
+  guest: everywhere(401),
+  stranger: hidden,
+  traveler: hidden,
+  shipper: hidden,
+  operator: row.stranger ?? hidden,
+  ...row,
+}));

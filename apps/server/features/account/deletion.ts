@@ -1,0 +1,63 @@
+import type { Database, Transaction } from "@server/adapters/database";
+import type { Context } from "@server/context";
+import { endSessionsOf } from "@server/features/auth";
+import { eraseMessagesOf } from "@server/features/chat";
+import { eraseDeliveriesOf, hasActiveDelivery } from "@server/features/deliveries";
+import { eraseRoutesOf } from "@server/features/matching";
+import { eraseReviewTracesOf } from "@server/features/moderation";
+import { eraseNoticesOf } from "@server/features/notices";
+import { closeWallet, erasePayoutMethod, hasUnsettledMoney } from "@server/features/payments";
+import { releasePhotosOf, sweepPhotos } from "@server/features/photos";
+import { eraseSocialOf } from "@server/features/social";
+import { eraseTrails } from "@server/features/tracking";
+import { updateUser } from "@server/features/users";
+import { ApiError } from "@server/lib/errors";
+
+async function requireNothingUnderWay(db: Database, now: Date, userId: string): Promise<void> {
+  if (await hasActiveDelivery(db, now, userId)) {
+    throw new ApiError(
+      409,
+      "active_delivery",
+      "You have an active delivery. It stays active until it is cancelled, or until 24 hours after it is delivered.",
+    );
+  }
+  if (await hasUnsettledMoney(db, userId)) {
+    throw new ApiError(
+      409,
+      "active_delivery",
+      "The money of a recent delivery has not settled yet. Try again in a day.",
+    );
+  }
+}
+
+async function erase(tx: Transaction, now: Date, userId: string): Promise<void> {
+  await erasePayoutMethod(tx, userId);
+  // Waits for whatever the user is starting on another device, and keeps them from starting more.
+  await tx.selectFrom("users").select("id").where("id", "=", userId).forUpdate().execute();
+  await requireNothingUnderWay(tx, now, userId);
+
+  await eraseTrails(tx, await eraseDeliveriesOf(tx, now, userId));
+  await releasePhotosOf(tx, now, userId);
+  const erasers = [endSessionsOf, eraseMessagesOf, eraseNoticesOf, eraseRoutesOf, eraseSocialOf, eraseReviewTracesOf];
+  for (const eraseRowsOf of erasers) await eraseRowsOf(tx, userId);
+  await updateUser(tx, userId, {
+    displayName: "",
+    photoId: null,
+    phone: null,
+    email: null,
+    payoutReady: false,
+    deletedAt: now,
+  });
+}
+
+/** The books and the reviews stay, under "Former member". */
+export async function deleteAccount(context: Context, userId: string, forfeit: boolean): Promise<void> {
+  const { db, clock, log } = context;
+  await requireNothingUnderWay(db, clock.now(), userId);
+  if ((await closeWallet(context, userId, { forfeit })) === "payout_failed") {
+    const message = "Your balance could not be paid out. Change the payout method, or choose to give the balance up.";
+    throw new ApiError(409, "payout_failed", message);
+  }
+  await db.transaction().execute((tx) => erase(tx, clock.now(), userId));
+  await sweepPhotos(context).catch((err: unknown) => log.warn({ err }, "photos are left to the next sweep"));
+}
