@@ -22,7 +22,7 @@ async function owner(): Promise<{ uid: number; gid: number } | undefined> {
 export interface Postgres {
   url: string;
   /** Stops it as a crash would, and starts it again. */
-  crashAndRestart(): Promise<void>;
+  crashAndRestart(whileDown?: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -52,8 +52,9 @@ export async function startPostgres(config: Record<string, string> = {}): Promis
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    async crashAndRestart() {
+    async crashAndRestart(whileDown) {
       await halt();
+      await whileDown?.();
       await start();
     },
     async stop() {

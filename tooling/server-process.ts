@@ -1,5 +1,5 @@
 import { spawn } from "node:child_process";
-import { EventEmitter, once } from "node:events";
+import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 
@@ -25,8 +25,8 @@ export interface ServerProcess {
   pid: number;
   /** Both streams so far. */
   output(): string;
-  /** Call it before asking for the code. */
-  nextCode(identifier: string): Promise<string>;
+  /** The last sign-in code printed for each identifier. */
+  codes: Map<string, string>;
   stop(signal?: NodeJS.Signals): Promise<Exit>;
 }
 
@@ -52,11 +52,11 @@ export const runCommand = (words: string[], settings: Variables = {}, how: Launc
 /** `tagalong serve` in a process of its own, on a free port. */
 export async function startServerProcess(settings: Variables, how: Launch = {}): Promise<ServerProcess> {
   const { child, exited, output } = launch(["serve"], settings, how);
-  const codes = new EventEmitter();
+  const codes = new Map<string, string>();
   const url = await new Promise<string>((resolve, reject) => {
     createInterface({ input: child.stdout }).on("line", (line) => {
       const [, identifier, code] = /^Sign-in code for (.+): (\d+)$/.exec(line) ?? [];
-      if (identifier) codes.emit(identifier, code);
+      if (identifier && code) codes.set(identifier, code);
       const address = /^Tagalong is running at (\S+)/.exec(line)?.[1];
       if (address) resolve(address);
     });
@@ -66,7 +66,7 @@ export async function startServerProcess(settings: Variables, how: Launch = {}):
     url,
     pid: child.pid ?? 0,
     output,
-    nextCode: (identifier) => once(codes, identifier).then(([code]) => code),
+    codes,
     stop(signal = "SIGTERM") {
       child.kill(signal);
       return exited;

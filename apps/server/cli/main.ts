@@ -45,6 +45,11 @@ program
   .argument("<folder>", "a folder that backup wrote")
   .action((folder: string) => restoreBackup(settings(), folder));
 
+program
+  .command("audit")
+  .description("check the books against the Deliveries and the gateway; exits with 1 if they disagree")
+  .action(() => runWhereTheDataIs(settings(), { name: "audit" }));
+
 await program.parseAsync().catch((error: unknown) => {
   const explained = error instanceof ApiError ? error.cause : error instanceof SetupError && error;
   if (!(explained instanceof Error)) throw error;

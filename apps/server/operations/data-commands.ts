@@ -7,6 +7,7 @@ import {
   refuseNewerData,
 } from "@server/adapters/database";
 import { type PhotoStore, openPhotoStore } from "@server/adapters/photo-store";
+import { runAudit } from "@server/features/audit";
 import { SetupError } from "@server/lib/errors";
 import type { Settings } from "@server/settings";
 
@@ -19,14 +20,25 @@ export interface Data {
   clock: Clock;
 }
 
-export type DataCommand = { name: "backup"; folder: string };
+export type DataCommand = { name: "audit" } | { name: "backup"; folder: string };
 
 export interface Outcome {
   succeeded: boolean;
   lines: string[];
 }
 
+async function audit({ db }: Data): Promise<Outcome> {
+  const { ok, counts, checks } = await runAudit(db);
+  const findings = checks.flatMap(({ name, problemCount, problems }) => [
+    problemCount === 0 ? `ok      ${name}` : `FAILED  ${name} (${problemCount})`,
+    ...problems.map((problem) => `          ${problem}`),
+  ]);
+  const scope = `${counts.postings} postings, ${counts.deliveries} Deliveries and ${counts.gatewayRecords} gateway records`;
+  return { succeeded: ok, lines: [...findings, `The audit ${ok ? "passed" : "failed"}, over ${scope}.`] };
+}
+
 export async function runDataCommand(data: Data, command: DataCommand): Promise<Outcome> {
+  if (command.name === "audit") return audit(data);
   return { succeeded: true, lines: await backUp(data, command.folder) };
 }
 

@@ -1,4 +1,4 @@
-import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from "fastify";
+import type { InjectOptions, LightMyRequestResponse } from "fastify";
 
 import {
   type CallOf,
@@ -17,6 +17,11 @@ export interface Reply<Body> {
 }
 
 type Input<E extends Endpoint> = Partial<CallOf<E>> & { idempotencyKey?: string };
+
+/** The server in this process, or a way to reach one elsewhere. */
+export interface Transport {
+  inject(options: InjectOptions): Promise<LightMyRequestResponse>;
+}
 
 export interface TestClient {
   /** Resolves to the reply's body, and throws if the call is refused. */
@@ -49,8 +54,8 @@ export function toRequest(endpoint: Endpoint, input: Input<Required<Endpoint>>):
   };
 }
 
-/** Calls the server in-process, as the holder of `tokens` if there are any. */
-export function createTestClient(app: FastifyInstance, tokens?: Tokens): TestClient {
+/** Calls the server as the holder of `tokens` if there are any. */
+export function createTestClient(app: Transport, tokens?: Tokens): TestClient {
   async function inject(options: InjectOptions): Promise<LightMyRequestResponse> {
     if (!tokens) return app.inject(options);
     const send = () =>

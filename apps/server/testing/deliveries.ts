@@ -18,7 +18,7 @@ import {
 } from "@tagalong/contract";
 
 import type { TestUser } from "./client";
-import type { TestServer } from "./server";
+import type { Stage } from "./server";
 
 const KM_PER_DEGREE = 111.195;
 
@@ -31,7 +31,7 @@ export const shifted = ({ lat, lng }: Point, northKm: number, eastKm = 0): Point
 const pickup = { lat: 38.98234, lng: -98.01234, label: "12 Sample Street" };
 
 /** A 4 km, size M request in the sample town. */
-export const sampleTerms = ({ clock }: TestServer, changes: Partial<DeliveryTerms> = {}): DeliveryTerms => ({
+export const sampleTerms = ({ clock }: Stage, changes: Partial<DeliveryTerms> = {}): DeliveryTerms => ({
   pickup,
   dropoff: { ...shifted(pickup, 4), label: "98 Example Avenue" },
   itemTitle: "Box of books",
@@ -45,7 +45,7 @@ export const sampleTerms = ({ clock }: TestServer, changes: Partial<DeliveryTerm
 });
 
 /** A user who can accept jobs. */
-export async function signUpTraveler(server: TestServer, displayName = "Sample Traveler"): Promise<TestUser> {
+export async function signUpTraveler(server: Stage, displayName = "Sample Traveler"): Promise<TestUser> {
   const traveler = await server.signUp({ displayName, activeRole: "traveler" });
   await traveler.call(setPayoutMethod, { body: { token: "bank_ok" } });
   return traveler;
@@ -81,7 +81,7 @@ const previousState = {
 } as const;
 
 /** Takes a new Delivery to a state through the API. Reaching `expired` moves the clock to its `deliverBy`. */
-export async function deliveryIn(server: TestServer, state: DeliveryState, cast: Cast = {}): Promise<Scene> {
+export async function deliveryIn(server: Stage, state: DeliveryState, cast: Cast = {}): Promise<Scene> {
   const shipper = cast.shipper ?? (await server.signUp({ displayName: "Sample Shipper" }));
   const traveler = cast.traveler ?? (await signUpTraveler(server));
   const draft = await shipper.call(createDelivery, { body: sampleTerms(server, cast.terms) });

@@ -2,11 +2,11 @@ import { type DeliveryTerms, type Point, createDelivery, payDelivery } from "@ta
 
 import type { TestUser } from "./client";
 import { sampleTerms } from "./deliveries";
-import type { TestServer } from "./server";
+import type { Stage } from "./server";
 
 /** Posts an open job between two points, and resolves to its id. */
 export async function postJob(
-  server: TestServer,
+  server: Stage,
   shipper: TestUser,
   [from, to]: [Point, Point],
   terms: Partial<DeliveryTerms> = {},

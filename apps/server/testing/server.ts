@@ -46,6 +46,9 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
+/** What a scene needs, which a server in another process can give too. */
+export type Stage = Pick<TestServer, "guest" | "clock" | "codes" | "signUp" | "runDueWork">;
+
 /** The real server on a real, empty database, with a clock that the test controls. */
 export async function startTestServer(options: Options = {}): Promise<TestServer> {
   const { clock = new TestClock(), clusterUrl = onPostgres ? process.env.TEST_DATABASE_URL : undefined } = options;
