@@ -71,9 +71,10 @@ export function createLocalGateway(db: Database, clock: Clock): PaymentGateway {
   return {
     async authorize({ key, deliveryId: reference, amountCents, paymentMethod: card }) {
       if (card === "card_timeout") throw new GatewayTimeout();
+      const methodLabel = labelOf(testCards, card);
+      // It may be a real card's number, so no record of it is made.
+      if (!methodLabel) return declined("unknown_method");
       const { reply, isRepeat } = await once(key, ["authorize", reference, amountCents, card], async (tx) => {
-        const methodLabel = labelOf(testCards, card);
-        if (!methodLabel) return declined("unknown_method");
         if (!isAmount(amountCents)) return declined("invalid_amount");
         if (card === "card_declined") return declined("declined");
         const id = `pay_${key}`;

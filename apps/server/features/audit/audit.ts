@@ -2,7 +2,7 @@ import { sql } from "kysely";
 
 import type { AuditReport } from "@tagalong/contract";
 
-import type { Database } from "@server/adapters/database";
+import type { Database, Transaction } from "@server/adapters/database";
 
 import { bookChecks } from "./book-checks";
 import { type Slice, compareHolds, comparePayouts } from "./gateway-checks";
@@ -43,16 +43,16 @@ async function checkGateway(db: Database, records: number): Promise<Check> {
   return check;
 }
 
-/** Reads one snapshot and locks nothing, so it is exact while servers keep writing. */
-export function runAudit(db: Database): Promise<AuditReport> {
-  const snapshot = db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only");
-  return snapshot.execute(async (tx) => {
-    // Every check reads whole tables. With stale statistics, a nested loop would read one again for each row.
-    await sql`select set_config('enable_nestloop', 'off', true), set_config('jit', 'off', true)`.execute(tx);
-    const counts = await countRecords(tx);
-    const checks: Check[] = [];
-    for (const [name, query] of Object.entries(bookChecks)) checks.push(await checkBooks(tx, name, query));
-    checks.push(await checkGateway(tx, counts.gatewayRecords));
-    return { ok: checks.every(({ problemCount }) => problemCount === 0), counts, checks };
-  });
+export async function auditSnapshot(tx: Transaction): Promise<AuditReport> {
+  // Every check reads whole tables. With stale statistics, a nested loop would read one again for each row.
+  await sql`select set_config('enable_nestloop', 'off', true), set_config('jit', 'off', true)`.execute(tx);
+  const counts = await countRecords(tx);
+  const checks: Check[] = [];
+  for (const [name, query] of Object.entries(bookChecks)) checks.push(await checkBooks(tx, name, query));
+  checks.push(await checkGateway(tx, counts.gatewayRecords));
+  return { ok: checks.every(({ problemCount }) => problemCount === 0), counts, checks };
 }
+
+/** Reads one snapshot and locks no row, so it is exact while servers keep writing. */
+export const runAudit = (db: Database): Promise<AuditReport> =>
+  db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only").execute(auditSnapshot);

@@ -1,0 +1,123 @@
+import { sql } from "kysely";
+import { afterAll, describe, expect, test } from "vitest";
+
+import { DAY, requestPayout } from "@tagalong/contract";
+
+import { post } from "@server/features/payments";
+import { deliveryIn, letTimePass, startTestServer } from "@server/testing";
+
+import { runAudit } from ".";
+import { auditSnapshot } from "./audit";
+
+const server = await startTestServer();
+const { db } = server.context;
+afterAll(() => server.close());
+
+const paid = await deliveryIn(server, "delivered");
+await letTimePass(server, DAY);
+await paid.traveler.call(requestPayout, { body: { amountCents: 500 } });
+const cancelled = await deliveryIn(server, "cancelled");
+const open = await deliveryIn(server, "open");
+const draft = await deliveryIn(server, "draft");
+const now = server.clock.now();
+
+describe("the database itself refuses", () => {
+  const onPaid = { userId: paid.traveler.id, deliveryId: paid.id, cents: 100 };
+
+  test("an unbalanced posting", async () => {
+    const posting = { postedAt: now, kind: "forfeit", userId: paid.traveler.id, cash: 1 };
+    await expect(db.insertInto("postings").values(posting).execute()).rejects.toThrow("posting_balances");
+  });
+
+  test.each([
+    "update postings set cash = -cash, card_holds = -card_holds where kind = 'capture'",
+    "delete from postings",
+    "truncate postings",
+    "delete from operator_actions",
+  ])("%s", async (statement) => {
+    await expect(sql.raw(statement).execute(db)).rejects.toThrow("append-only");
+  });
+
+  test.each([
+    ["a second capture", { kind: "capture" }],
+    ["a second capture in a later round", { kind: "capture", round: 1 }],
+    ["a void after the capture", { kind: "void" }],
+    ["a second earning", { kind: "earning" }],
+    ["a later earning while the first stands", { kind: "earning", round: 1 }],
+    ["a reversal of nothing", { kind: "settlement_reversal", round: 1 }],
+    ["an overdrawn balance", { kind: "forfeit", deliveryId: null, cents: 541 }],
+  ])("%s", async (_name, posting) => {
+    await expect(post(db, now, { ...onPaid, ...posting })).rejects.toThrow("violates");
+  });
+
+  test("a second standing earning in a wallet", async () => {
+    const entry = { id: crypto.randomUUID(), userId: paid.traveler.id, deliveryId: paid.id, createdAt: now };
+    const insert = db
+      .insertInto("ledgerEntries")
+      .values({ ...entry, type: "earning", amountCents: 1, status: "pending" });
+    await expect(insert.execute()).rejects.toThrow("one_standing_entry");
+  });
+});
+
+describe("the audit", () => {
+  test("passes sound books", async () => {
+    expect(await runAudit(db)).toMatchObject({ ok: true, counts: { postings: 13, deliveries: 4, gatewayRecords: 4 } });
+  });
+
+  const unguarded = "alter table postings disable trigger user, drop constraint posting_balances;";
+  const change = (kind: string, set: string) =>
+    `${unguarded} update postings set ${set} where kind = '${kind}' and delivery_id = '${paid.id}'`;
+  const hold = ({ id }, set: string) => `update gateway.holds set ${set} where reference = '${id}'`;
+
+  test.each([
+    ["Posting \\d+ is off by 1 cents", change("capture", "cash = cash + 1")],
+    ["1299 cents were collected", change("capture", "cash = cash - 1, refunds_due = 1")],
+    ["1 cents are in escrow", change("settlement", "escrow = escrow - 1, revenue = revenue + 1")],
+    ["the platform kept 250", change("settlement", "revenue = revenue + 10, refunds_due = -10")],
+    ["1 cents pending and 1040 available", change("earning", "earnings_pending = -1041, revenue = 1041")],
+    ["someone else was paid", change("earning", `user_id = '${paid.shipper.id}'`)],
+    ["released early", change("release", "posted_at = posted_at - interval '1 second'")],
+    ["1300 cents are on hold", `${unguarded} delete from postings where kind = 'capture'`],
+    ["Payout .* its postings do not bear out", `${unguarded} delete from postings where kind = 'payout_paid'`],
+    ["shows 0 pending and 541 available", "update wallets set available_cents = 541 where available_cents = 540"],
+    ["entries differ", "update ledger_entries set amount_cents = 999 where type = 'refund'"],
+    ["what its state calls for", `update deliveries set state = 'delivered' where id = '${open.id}'`],
+    ["what its state calls for", `update deliveries set fee_cents = 1400 where id = '${paid.id}'`],
+    ["never paid for", `update deliveries set state = 'open' where id = '${draft.id}'`],
+    ["a draft has money", `update deliveries set state = 'draft' where id = '${open.id}'`],
+    ["nothing will take it up", "update payments set due_at = null"],
+    ["held here, and captured at the gateway", hold(open, "status = 'captured'")],
+    ["captured here, and voided at the gateway", hold(paid, "status = 'voided'")],
+    ["the gateway holds 1301", hold(paid, "amount_cents = 1301")],
+    ["the gateway refunded 999", hold(cancelled, "refunded_cents = 999")],
+    ["the gateway refunded 1 ", hold(paid, "refunded_cents = 1")],
+    ["no such hold", `delete from gateway.holds where reference = '${open.id}'`],
+    [
+      "has second held for 1300 cents, and the books do not",
+      `insert into gateway.holds values ('second', 'key', '${open.id}', 'card_ok', 1300, 'held', 0, 'infinity')`,
+    ],
+    ["is paid, and the gateway sent 0", "delete from gateway.payouts"],
+    ["is paid, and the gateway sent 501", "update gateway.payouts set amount_cents = 501"],
+    ["sent 7 cents as stray", "insert into gateway.payouts values ('stray', 'bank_ok', 7)"],
+  ])("finds: %s", async (problem, corruption) => {
+    const tx = await db.startTransaction().execute();
+    try {
+      await sql.raw(corruption).execute(tx);
+      const report = await auditSnapshot(tx);
+      expect(report.ok).toBe(false);
+      expect(report.checks.flatMap(({ problems }) => problems)).toContainEqual(expect.stringMatching(problem));
+    } finally {
+      await tx.rollback().execute();
+    }
+  });
+
+  test("raises no false alarm while deliveries are being made", async () => {
+    let isBusy = true;
+    const work = Promise.all(["delivered", "cancelled", "delivered"].map((state) => deliveryIn(server, state)));
+    const verdicts = [];
+    const finished = work.finally(() => (isBusy = false));
+    while (isBusy) verdicts.push((await runAudit(db)).ok);
+    await finished;
+    expect(new Set(verdicts)).toEqual(new Set([true]));
+  });
+});

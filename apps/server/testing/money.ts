@@ -1,0 +1,32 @@
+import { getReceipt } from "@tagalong/contract";
+
+import { gatewayRecords } from "@server/adapters/payment-gateway";
+import { runAudit } from "@server/features/audit";
+
+import type { TestUser } from "./client";
+import type { TestServer } from "./server";
+
+/** What the gateway itself has for a Delivery, such as `["captured 1300 refunded 1000"]`. */
+export async function gatewayHolds({ context }: TestServer, deliveryId: string): Promise<string[]> {
+  const holds = gatewayRecords(context.db).selectFrom("gateway.holds").selectAll();
+  return (await holds.where("reference", "=", deliveryId).orderBy("status").execute()).map(
+    ({ status, amountCents, refundedCents }) =>
+      `${status} ${amountCents}${refundedCents ? ` refunded ${refundedCents}` : ""}`,
+  );
+}
+
+/** A party's entries for a Delivery, such as `["charge 1300 paid"]`. */
+export async function entriesOf(user: TestUser, id: string): Promise<string[]> {
+  const { entries } = await user.call(getReceipt, { params: { id } });
+  return entries.map(({ type, amountCents, status }) => `${type} ${amountCents} ${status}`);
+}
+
+export async function auditProblems({ context }: TestServer): Promise<string[]> {
+  return (await runAudit(context.db)).checks.flatMap(({ problems }) => problems);
+}
+
+/** Moves the clock on, and does what has then fallen due. */
+export async function letTimePass(server: TestServer, milliseconds: number): Promise<void> {
+  server.clock.advance(milliseconds);
+  await server.runDueWork();
+}
