@@ -27,7 +27,7 @@ const light = {
   outlineVariant: "#D3D8E5",
   star: "#FFE08F",
   onStar: "#2A1E00",
-  starInk: "#B87800",
+  starInk: "#C77700",
   success: "#0A6B36",
   successContainer: "#CDF2D8",
   onSuccessContainer: "#00391A",

@@ -43,6 +43,8 @@ const ratingSchema = z.object({ ratingAvg: z.number(), ratingCount: z.number() }
 export const profileSchema = personSchema.extend({
   memberSince: instant,
   isSuspended: z.boolean(),
+  /** Only in one's own profile. */
+  suspensionReason: z.string().optional(),
   /** How many reviews gave 1, 2, 3, 4 and 5 stars. */
   starCounts: z.array(z.number()),
   asTraveler: ratingSchema,

@@ -8,6 +8,7 @@ import {
   followUser,
   getDelivery,
   getMe,
+  getProfile,
   getWallet,
   handOverDelivery,
   liftSuspension,
@@ -56,6 +57,8 @@ test("a suspension stops anything new at once, and lifting it lets the user go o
   await Promise.all([suspend(user), suspend(user)]);
   expect(await tryEverything()).toEqual([403, 403, 403, 403]);
   expect((await user.call(getMe)).isSuspended).toBe(true);
+  expect((await user.call(getProfile, { params: user })).suspensionReason).toBe("Threats");
+  expect(await done.shipper.call(getProfile, { params: user })).not.toHaveProperty("suspensionReason");
   expect((await operator.call(searchPeople, { query: { q: "Troublemaker" } })).items).toEqual([]);
   expect((await operator.call(listReports)).items).toEqual([]);
   expect((await operator.call(listSuspensions)).items).toMatchObject([{ targetId: user.id, reason: "Threats" }]);

@@ -26,7 +26,8 @@ export async function readProfile(db: Database, viewerId: string, id: string): P
   const row = await db
     .selectFrom("users")
     .leftJoin("carriedTallies", "carriedTallies.userId", "users.id")
-    .select([...personColumns, "users.createdAt", "users.suspendedAt", "carried", "onTime"])
+    .leftJoin("suspensions", "suspensions.userId", "users.id")
+    .select([...personColumns, "users.createdAt", "suspensions.reason", "carried", "onTime"])
     .select([
       sql<Tally[] | null>`(select json_agg(tally) from star_tallies tally where user_id = users.id)`.as("tallies"),
       sql<boolean>`exists(select from follows where (follower_id, followee_id) = (${viewerId}, users.id))`.as(
@@ -40,7 +41,8 @@ export async function readProfile(db: Database, viewerId: string, id: string): P
   return {
     ...toPerson(row),
     memberSince: row.createdAt.toISOString(),
-    isSuspended: row.suspendedAt !== null && row.deletedAt === null,
+    isSuspended: row.reason !== null,
+    suspensionReason: (viewerId === id && row.reason) || undefined,
     starCounts: STAR_CHOICES.map((stars) => countOf(tallies.filter((tally) => tally.stars === stars))),
     asTraveler: ratingAs("traveler", tallies),
     asShipper: ratingAs("shipper", tallies),

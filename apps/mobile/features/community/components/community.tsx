@@ -18,7 +18,7 @@ export function Community() {
           <EmptyState
             icon="account-group"
             title="Follow people to see their activity"
-            message="Their reviews and completed deliveries show up here."
+            message="Their reviews and deliveries show here."
             action={{ label: "Find people", onPress: findPeople }}
           />
         }

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { useInfiniteQuery } from "@tanstack/react-query";
 
 import { type ReviewFilter, listReviews } from "@tagalong/contract";
 
@@ -13,5 +13,6 @@ export const useReviewsOf = (id: string, filter: ReviewFilter) =>
       call(listReviews, { params: { id }, query: { ...filter, cursor }, signal }),
     ),
     ...useWhileFocused(),
-    placeholderData: keepPreviousData,
+    // The list carries the profile as its header, which must stay up while the reviews load.
+    placeholderData: { pages: [], pageParams: [] },
   });

@@ -23,12 +23,10 @@ export function MyProfile() {
       {(query.data?.isSuspended ?? me.isSuspended) && (
         <Notice tone="warning">
           Your account is suspended. You can finish trips under way and collect your money, but start nothing new.
+          {query.data?.suspensionReason && ` Reason: ${query.data.suspensionReason}`}
         </Notice>
       )}
       <RoleToggle layout="chips" />
-      <QueryView query={query} skeleton={<Bone height={190} />}>
-        {(profile) => <Reputation profile={profile} />}
-      </QueryView>
       <View>
         <MenuRow icon="star-outline" label="My reviews" onPress={() => navigate("PublicProfile", { id: me.id })} />
         <MenuRow icon="wallet-outline" label="Wallet" onPress={() => navigate("Wallet")} />
@@ -38,6 +36,9 @@ export function MyProfile() {
           <MenuRow icon="shield-account-outline" label="Operator's desk" onPress={() => navigate("OperatorDesk")} />
         )}
       </View>
+      <QueryView query={query} skeleton={<Bone height={190} />}>
+        {(profile) => <Reputation profile={profile} />}
+      </QueryView>
     </ScrollScreen>
   );
 }

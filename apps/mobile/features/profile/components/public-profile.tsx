@@ -53,14 +53,17 @@ function ProfilePage({ id }: { id: string }) {
             <PagedList
               query={reviews}
               onRefresh={profileQuery.refetch}
-              skeleton={<ProfileSkeleton />}
               header={
                 <View style={styles.header}>
                   <Summary profile={profile} />
                   {profile.ratingCount > 0 && <ReviewFilters filter={filter} onChange={setFilter} />}
                 </View>
               }
-              empty={empty}
+              empty={
+                <QueryView query={{ ...reviews, data: reviews.isPlaceholderData ? undefined : empty }}>
+                  {(state) => state}
+                </QueryView>
+              }
               renderItem={(review) => <ReviewCard review={review} />}
             />
             {isOtherMember && <SafetyMenu profile={profile} />}

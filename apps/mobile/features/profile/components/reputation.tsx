@@ -30,41 +30,45 @@ function RoleRating({ role, rating }: { role: Role; rating: Profile["asTraveler"
   );
 }
 
+function Figures({ profile: { ratingCount, completedCount, carriedCount, onTimeCount } }: { profile: Profile }) {
+  return (
+    <View style={styles.row}>
+      {ratingCount === 0 && <Figure value="New" label="no reviews yet" />}
+      <Figure
+        value={completedCount.toLocaleString("en-US")}
+        label={completedCount === 1 ? "delivery completed" : "deliveries completed"}
+      />
+      {carriedCount > 0 && (
+        <Figure
+          // Rounded down, so that 100% means every one.
+          value={`${Math.floor((100 * onTimeCount) / carriedCount)}%`}
+          label={`on time, of ${carriedCount.toLocaleString("en-US")} carried`}
+        />
+      )}
+    </View>
+  );
+}
+
 export function Reputation({ profile }: { profile: Profile }) {
-  const { completedCount, carriedCount, onTimeCount } = profile;
+  const figures = <Figures profile={profile} />;
+  if (profile.ratingCount === 0) return <Card>{figures}</Card>;
   return (
     <Card>
       <StarSpread profile={profile} />
       <Divider style={styles.rule} />
-      <View style={styles.pair}>
-        <Figure
-          value={completedCount.toLocaleString("en-US")}
-          label={completedCount === 1 ? "delivery completed" : "deliveries completed"}
-        />
-        {carriedCount > 0 && (
-          <Figure
-            // Rounded down, so that 100% means every one.
-            value={`${Math.floor((100 * onTimeCount) / carriedCount)}%`}
-            label={`on time, of ${carriedCount.toLocaleString("en-US")} carried`}
-          />
-        )}
+      {figures}
+      <Divider style={styles.rule} />
+      <View style={styles.row}>
+        <RoleRating role="traveler" rating={profile.asTraveler} />
+        <RoleRating role="shipper" rating={profile.asShipper} />
       </View>
-      {profile.ratingCount > 0 && (
-        <>
-          <Divider style={styles.rule} />
-          <View style={styles.pair}>
-            <RoleRating role="traveler" rating={profile.asTraveler} />
-            <RoleRating role="shipper" rating={profile.asShipper} />
-          </View>
-        </>
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   rule: { marginVertical: space.xs },
-  pair: { flexDirection: "row", gap: space.gap },
+  row: { flexDirection: "row", gap: space.gap },
   cell: { flex: 1 },
   role: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.gap },
 });

@@ -11,13 +11,13 @@ import { space, useAppTheme } from "@/lib/theme";
 export function StarSpread({ profile: { ratingAvg, ratingCount, starCounts } }: { profile: Profile }) {
   const { colors } = useAppTheme();
   const average = ratingAvg.toFixed(1);
-  const summary = ratingCount ? `Rated ${average} out of 5 from ${countOf(ratingCount, "review")}` : "No reviews yet";
+  const summary = `Rated ${average} out of 5 from ${countOf(ratingCount, "review")}`;
   return (
     <View style={styles.spread}>
       <View accessible role="img" aria-label={summary} style={styles.average}>
         <View style={styles.figure}>
-          <Text variant={ratingCount ? "displaySmall" : "headlineMedium"}>{ratingCount ? average : "New"}</Text>
-          <Star isLit={ratingCount > 0} size={26} />
+          <Text variant="displaySmall">{average}</Text>
+          <Star isLit size={26} />
         </View>
         <QuietText>{countOf(ratingCount, "review")}</QuietText>
       </View>
