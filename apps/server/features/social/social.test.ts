@@ -117,7 +117,7 @@ test("names are found as people type them", async () => {
     "José García-Núñez": ["jose garcia", "nunez", "Jose\u0301", "garcia-n"],
     "Дарья Орлова": ["дарья", "ОРЛ"],
     王小明: ["王", "王小明"],
-    "Søren Ærø": ["søren", "ærø"],
+    "Søren Ærø": ["søren", "soren", "ærø"],
     "<b>Al</b>": ["al", "<b>al"],
   };
   for (const [name, queries] of Object.entries(typed)) {

@@ -1,3 +1,9 @@
+// SQL's lower() follows the database's locale, which may know only ASCII. These are Latin to Armenian.
+const capitals = Array.from({ length: 0x590 }, (_, code) => String.fromCharCode(code))
+  .filter((letter) => letter !== letter.toLowerCase() && letter === letter.normalize("NFKD"))
+  .join("");
+const smallLetters = [...capitals].map((letter) => letter.toLowerCase()).join("");
+
 export const social = String.raw`
 create table blocks (
   blocker_id uuid not null references users,
@@ -42,7 +48,8 @@ create table posts (
 -- The words of a name, without case, accents or apostrophes.
 create function name_words(name text) returns text[] language sql immutable strict parallel safe as $$
   select array_remove(regexp_split_to_array(
-    lower(regexp_replace(normalize(name, nfkd), '[\u0300-\u036f\u0027\u2018\u2019]', '', 'g')),
+    translate(translate(regexp_replace(normalize(name, nfkd), '[\u0300-\u036f\u0027\u2018\u2019]', '', 'g'),
+      '${capitals}', '${smallLetters}'), 'øłđıς', 'oldiσ'),
     '[\s!-/:-@\[-\u0060{-~]+'), '')
 $$;
 create index users_by_name on users using gin (array_to_tsvector(name_words(display_name))) with (fastupdate = off);
