@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { type CompiledQuery, sql } from "kysely";
 
 import type { Database } from "@server/adapters/database";
 
@@ -43,7 +43,9 @@ const stampedSinceAsked = (table: string) => sql`(
   select * from ${sql.table(table)} where stamp = any((select running from asked)::xid8[])) as changed`;
 
 // Kept apart in `asked`, the parameters are hidden from the planner, which then plans once and not for every call.
-const changesSinceAsked = sql`
+const changes = sql<Changes>`
+  with asked as materialized (
+    select $1::xid8 as next, $2::text[]::xid8[] as running, $3::uuid[] as viewers, $4::uuid[] as cards)
   select ${snapshot} as snapshot,
     array_to_json(array(
       select json_build_array(id, case when state = 'open' then ${openJob} end)
@@ -58,6 +60,9 @@ const changesSinceAsked = sql`
       select ${cardRow} from deliveries
       where id = any((select cards from asked)::uuid[]) and state = 'open')) as cards`;
 
+// Building the statement would take longer than running it.
+let compiled: CompiledQuery<Changes> | undefined;
+
 /** One statement, so that all of it is true of one moment. */
 export async function readChanges(
   db: Database,
@@ -65,12 +70,9 @@ export async function readChanges(
   viewerIds: string[],
   cardIds: string[],
 ): Promise<Changes> {
-  const { rows } = await sql<Changes>`
-    with asked as materialized (
-      select ${since.next}::xid8 as next, ${since.running}::text[]::xid8[] as running,
-        ${viewerIds}::uuid[] as viewers, ${cardIds}::uuid[] as cards)
-    ${changesSinceAsked}`.execute(db);
-  return rows[0]!;
+  compiled ??= changes.compile(db);
+  const parameters = [since.next, since.running, viewerIds, cardIds];
+  return (await db.executeQuery<Changes>({ ...compiled, parameters })).rows[0]!;
 }
 
 /** Resolves to a snapshot from before the first batch, so catching up from it mends whatever changed meanwhile. */
