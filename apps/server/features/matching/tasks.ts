@@ -12,7 +12,7 @@ export const matchingTasks: DueTask[] = [
     name: "keep the job index current",
     everyMs: 5 * SECOND,
     async run({ db }) {
-      await jobIndexOf(db).catchUp();
+      await jobIndexOf(db).catchUp(null);
       return 0;
     },
   },

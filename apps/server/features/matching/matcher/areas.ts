@@ -6,10 +6,10 @@ import { type Vector, arcKm, toVector } from "./sphere";
 
 /** Where a search looks, and in what order. A rank is a whole number, lowest first; `Infinity` is outside. */
 export interface Area {
-  rank(pickup: Vector): number;
+  /** May also answer `Infinity` for a job that ranks above `worstRank`. */
+  rank(pickup: Vector, dropoff: Vector, worstRank: number): number;
   /** No pickup within `radiusKm` of `center` ranks lower. `Infinity` also if all of them rank below `fromRank`. */
   lowestRank(center: Vector, radiusKm: number, fromRank: number): number;
-  takes(pickup: Vector, dropoff: Vector): boolean;
 }
 
 const metres = (km: number): number => Math.round(Math.max(0, km) * 1000);
@@ -35,10 +35,6 @@ export class Circle implements Area {
     return km - radiusKm > this.radiusKm || metres(km + radiusKm) < fromRank ? Infinity : metres(km - radiusKm);
   }
 
-  takes(): boolean {
-    return true;
-  }
-
   awayKm(rank: number): number {
     return rank / 1000;
   }
@@ -59,33 +55,39 @@ export class Corridor implements Area {
     private readonly hideAgainstTravel: boolean,
   ) {}
 
-  rank(pickup: Vector): number {
-    const position = this.line.locate(pickup, this.widthKm);
-    return position ? travelRank(position.alongKm, position.offKm) : Infinity;
+  rank(pickup: Vector, dropoff: Vector, worstRank: number): number {
+    if (!this.line.comesWithin(dropoff, this.widthKm)) return Infinity;
+    // Once a page is full of pickups behind the start, only a nearer one can get on it.
+    const position = this.line.locate(pickup, Math.min(this.widthKm, (worstRank + 1) / 1000));
+    if (!position) return Infinity;
+    const rank = travelRank(position.alongKm, position.offKm);
+    return rank > worstRank || (this.hideAgainstTravel && this.isAgainstTravel(pickup, dropoff)) ? Infinity : rank;
   }
 
   lowestRank(center: Vector, radiusKm: number, fromRank: number): number {
     const position = this.line.locate(center, this.widthKm + radiusKm);
     if (!position) return Infinity;
     const furthestKm = Math.min(position.offKm + radiusKm, this.widthKm);
-    const { firstKm, lastKm } = this.line.passes(center, furthestKm + radiusKm, radiusKm);
-    return travelRank(lastKm, furthestKm) < fromRank ? Infinity : travelRank(firstKm, position.offKm - radiusKm);
-  }
-
-  takes(pickup: Vector, dropoff: Vector): boolean {
-    if (!this.line.locate(dropoff, this.widthKm)) return false;
-    return !(this.hideAgainstTravel && this.isAgainstTravel(pickup, dropoff));
+    const reachKm = furthestKm + radiusKm;
+    if (fromRank > 0) {
+      const lastKm = this.line.passKm("last", center, reachKm, radiusKm) ?? Infinity;
+      if (travelRank(lastKm, furthestKm) < fromRank) return Infinity;
+    }
+    const firstKm = position.alongKm && this.line.passKm("first", center, reachKm, radiusKm);
+    return travelRank(firstKm ?? 0, position.offKm - radiusKm);
   }
 
   isAgainstTravel(pickup: Vector, dropoff: Vector): boolean {
-    return metres(this.passes(dropoff).lastKm) < metres(this.passes(pickup).firstKm);
+    const pickupMetres = this.passMetres("first", pickup);
+    return pickupMetres > 0 && this.passMetres("last", dropoff) < pickupMetres;
   }
 
   alongKm(rank: number): number {
     return Math.floor(rank / OFF_RANKS) / 1000;
   }
 
-  private passes(point: Vector) {
-    return this.line.passes(point, this.line.locate(point, Infinity)!.offKm + PASS_SLACK_KM);
+  private passMetres(which: "first" | "last", point: Vector): number {
+    const { alongKm, offKm } = this.line.locate(point, Infinity)!;
+    return metres(this.line.passKm(which, point, offKm + PASS_SLACK_KM) ?? alongKm);
   }
 }

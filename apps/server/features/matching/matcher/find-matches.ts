@@ -51,10 +51,10 @@ export function findMatches({ table, earth }: JobGrid, search: Search, hiddenShi
   function consider(slot: number): void {
     if (!table.fits(slot, sizeBits, minFeeCents, dueAfterMs)) return;
     const pickup = vectorAt(table.read(slot, Word.pickupLat), table.read(slot, Word.pickupLng));
-    const rank = area.rank(pickup);
+    const dropoff = vectorAt(table.read(slot, Word.dropoffLat), table.read(slot, Word.dropoffLng));
+    const rank = area.rank(pickup, dropoff, worstRank);
     if (rank > worstRank || rank < fromRank || isHidden(slot)) return;
     if (rank === after?.rank && table.uuid(slot, Word.id) <= after.id) return;
-    if (!area.takes(pickup, vectorAt(table.read(slot, Word.dropoffLat), table.read(slot, Word.dropoffLng)))) return;
     let place = found.length;
     for (; place > 0; place--) {
       const ahead = found[place - 1]!;

@@ -1,7 +1,7 @@
 import { Cell } from "./cell";
 import { JobTable, NO_SLOT, type OpenJob, Word } from "./job-table";
 
-const JOBS_PER_CELL = 32;
+const JOBS_PER_CELL = 24;
 
 /** Open jobs by where they are picked up. Cells are cut as they fill, so a city and a desert cost the same to search. */
 export class JobGrid {

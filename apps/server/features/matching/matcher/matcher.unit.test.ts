@@ -128,9 +128,8 @@ const passing = (jobs, { sizes, minFeeCents = 0, dueAfter, hidden }) =>
 
 const rankedOneByOne = (jobs, area) =>
   jobs
-    .map((job) => ({ rank: area.rank(vector(job.pickup)), id: job.id, job }))
-    .filter(({ rank, job }) => rank < Infinity && area.takes(vector(job.pickup), vector(job.dropoff)))
-    .map(({ rank, id }) => ({ rank, id }))
+    .map((job) => ({ rank: area.rank(vector(job.pickup), vector(job.dropoff), Infinity), id: job.id }))
+    .filter(({ rank }) => rank < Infinity)
     .sort((a, b) => a.rank - b.rank || (a.id < b.id ? -1 : 1));
 
 const EDGE_KM = 0.0001;
@@ -256,7 +255,7 @@ describe("along one road", () => {
 
   test("a scribble is given up on", () => {
     const scribble = Array.from({ length: 40_000 }, (_, step) => travel(a, step * 137.5, 0.05));
-    const trips = Array.from({ length: 4000 }, (_, step) => [travel(a, step, 1 + step / 1000), at(40)]);
+    const trips = Array.from({ length: 4000 }, (_, step) => [travel(a, step, 1 + step / 1000), a]);
     expect(() => search(scribble, trips, 10)).toThrow("doubles back too often");
   });
 

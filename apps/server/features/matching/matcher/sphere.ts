@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_KM } from "@tagalong/contract";
+import { EARTH_RADIUS_KM, type Point, roundedPoint } from "@tagalong/contract";
 
 /** A point in space, in km from the Earth's centre. Unlike degrees, it has no seam and no poles. */
 export interface Vector {
@@ -18,8 +18,18 @@ export function toVector(lat: number, lng: number): Vector {
   };
 }
 
-export const chordKm = (from: Vector, to: Vector): number =>
-  Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2 + (to.z - from.z) ** 2);
+/** Where searches take one of a job's ends to be. */
+export function roundedVector(point: Point): Vector {
+  const { lat, lng } = roundedPoint(point);
+  return toVector(lat, lng);
+}
+
+export function chordKm(from: Vector, to: Vector): number {
+  const x = to.x - from.x;
+  const y = to.y - from.y;
+  const z = to.z - from.z;
+  return Math.sqrt(x * x + y * y + z * z);
+}
 
 export const arcKm = (from: Vector, to: Vector): number =>
   2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chordKm(from, to) / (2 * EARTH_RADIUS_KM)));

@@ -2,9 +2,11 @@ import { sql } from "kysely";
 
 import type { Delivery } from "@tagalong/contract";
 
-import type { DeliveryRow, UserRow } from "@server/adapters/database";
+import type { Database, DeliveryRow, UserRow } from "@server/adapters/database";
 import { jobColumns, toJob } from "@server/features/deliveries";
 import { toPerson } from "@server/features/users";
+
+import { statement } from "./statement";
 
 const timeColumns = ["readyAt", "deliverBy", "createdAt", "updatedAt"] as const;
 const shipperColumns = ["displayName", "photoId", "ratingSum", "ratingCount", "completedCount"] as const;
@@ -46,3 +48,10 @@ export function toCard(row: CardRow): Delivery {
     toPerson({ id: shipperId, displayName, photoId, ratingSum, ratingCount, completedCount, deletedAt: null }),
   );
 }
+
+const selectCards = statement(sql<{ cards: CardRow[] }>`
+  select array_to_json(array(
+    select ${cardRow} from deliveries where id = any((select $1::uuid[])::uuid[]) and state = 'open')) as cards`);
+
+export const readCards = async (db: Database, jobIds: string[]): Promise<Delivery[]> =>
+  (await selectCards(db, [jobIds])).cards.map(toCard);

@@ -1,9 +1,10 @@
-import { type CompiledQuery, sql } from "kysely";
+import { sql } from "kysely";
 
 import type { Database } from "@server/adapters/database";
 
 import type { OpenJob } from "../matcher/job-table";
-import { type CardRow, cardRow, epochMs } from "./card-rows";
+import { epochMs } from "./card-rows";
+import { statement } from "./statement";
 
 const LOAD_BATCH_SIZE = 5000;
 
@@ -19,7 +20,6 @@ export interface Changes {
   jobs: [id: string, job: OpenJob | null][];
   profileIds: string[];
   blocks: [viewerId: string, otherId: string][];
-  cards: CardRow[];
 }
 
 const snapshot = sql<Snapshot>`json_build_object(
@@ -36,44 +36,27 @@ const openJob = sql<OpenJob>`json_build_object(
  * Rows whose transaction the last snapshot could not see, whenever it began and however long it took. The upper bound
  * passes over stamps that a restore brought along from another cluster.
  */
-const stampedSinceAsked = (table: string) => sql`(
+const stampedSince = (table: string) => sql`(
   select * from ${sql.table(table)}
-  where stamp >= (select next from asked) and stamp < pg_snapshot_xmax(pg_current_snapshot())
+  where stamp >= (select $1::xid8) and stamp < pg_snapshot_xmax(pg_current_snapshot())
   union all
-  select * from ${sql.table(table)} where stamp = any((select running from asked)::xid8[])) as changed`;
+  select * from ${sql.table(table)} where stamp = any((select $2::text[]::xid8[])::xid8[])) as changed`;
 
-// Kept apart in `asked`, the parameters are hidden from the planner, which then plans once and not for every call.
-const changes = sql<Changes>`
-  with asked as materialized (
-    select $1::xid8 as next, $2::text[]::xid8[] as running, $3::uuid[] as viewers, $4::uuid[] as cards)
+const selectChanges = statement(sql<Changes>`
   select ${snapshot} as snapshot,
     array_to_json(array(
       select json_build_array(id, case when state = 'open' then ${openJob} end)
-      from ${stampedSinceAsked("deliveries")})) as jobs,
-    array_to_json(array(select id from ${stampedSinceAsked("users")})) as profile_ids,
+      from ${stampedSince("deliveries")})) as jobs,
+    array_to_json(array(select id from ${stampedSince("users")})) as profile_ids,
     array_to_json(array(
-      select array[blocker_id, blocked_id] from blocks where blocker_id = any((select viewers from asked)::uuid[])
+      select array[blocker_id, blocked_id] from blocks where blocker_id = any((select $3::uuid[])::uuid[])
       union all
-      select array[blocked_id, blocker_id] from blocks where blocked_id = any((select viewers from asked)::uuid[])
-    )) as blocks,
-    array_to_json(array(
-      select ${cardRow} from deliveries
-      where id = any((select cards from asked)::uuid[]) and state = 'open')) as cards`;
-
-// Building the statement would take longer than running it.
-let compiled: CompiledQuery<Changes> | undefined;
+      select array[blocked_id, blocker_id] from blocks where blocked_id = any((select $3::uuid[])::uuid[])
+    )) as blocks`);
 
 /** One statement, so that all of it is true of one moment. */
-export async function readChanges(
-  db: Database,
-  since: Snapshot,
-  viewerIds: string[],
-  cardIds: string[],
-): Promise<Changes> {
-  compiled ??= changes.compile(db);
-  const parameters = [since.next, since.running, viewerIds, cardIds];
-  return (await db.executeQuery<Changes>({ ...compiled, parameters })).rows[0]!;
-}
+export const readChanges = (db: Database, since: Snapshot, viewerIds: string[]): Promise<Changes> =>
+  selectChanges(db, [since.next, since.running, viewerIds]);
 
 /** Resolves to a snapshot from before the first batch, so catching up from it mends whatever changed meanwhile. */
 export async function readOpenJobs(db: Database, onJob: (job: OpenJob) => void): Promise<Snapshot> {

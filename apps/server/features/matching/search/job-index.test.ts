@@ -10,6 +10,7 @@ import { shifted, signUpTraveler } from "@server/testing/deliveries";
 import { postJob } from "@server/testing/jobs";
 
 import { Circle } from "../matcher/areas";
+import { CardCache } from "./card-cache";
 import { readChanges } from "./changes";
 import { JobIndex, jobIndexOf } from "./job-index";
 
@@ -55,7 +56,7 @@ test("rows restored with another cluster's stamps are listed, follow changes, an
   });
   const index = new JobIndex(db);
   expect(await listedBy(index)).toEqual([ahead, behind]);
-  expect((await readChanges(db, index.snapshot, [], [])).jobs).toEqual([]);
+  expect((await readChanges(db, index.snapshot, [])).jobs).toEqual([]);
   await setState(db, ahead, "cancelled");
   expect(await listedBy(index)).toEqual([behind]);
 });
@@ -67,6 +68,20 @@ test("when the database goes back in time, the index starts afresh", async () =>
   index.snapshot = { next: "900000000000", running: [] };
   await setState(db, lost, "draft");
   expect(await listedBy(index)).toEqual([kept]);
+});
+
+test("a card that changes while it is being read is not kept", async () => {
+  const id = await post(1);
+  const slowDb = db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      cache.forget(shipper.id);
+      return result;
+    },
+  });
+  const cache = new CardCache(slowDb);
+  expect((await cache.readMissing([id])).get(id)).toMatchObject({ id });
+  expect(cache.get(id)).toBeUndefined();
 });
 
 describe.runIf(onPostgres)("with several connections", () => {
@@ -95,7 +110,7 @@ describe.runIf(onPostgres)("with several connections", () => {
     await setState(tx, slow, "cancelled");
     await setState(db, quick, "cancelled");
     const whileOpen = await listedBy(index);
-    const readAgain = (await readChanges(db, index.snapshot, [], [])).jobs;
+    const readAgain = (await readChanges(db, index.snapshot, [])).jobs;
     await tx.commit().execute();
     expect(whileOpen).toEqual([slow]);
     expect(readAgain).toEqual([]);

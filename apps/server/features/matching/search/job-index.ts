@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import type { Delivery } from "@tagalong/contract";
 
 import type { Database } from "@server/adapters/database";
@@ -5,22 +7,27 @@ import { batched } from "@server/lib/batch";
 
 import { type Match, type Search, findMatches } from "../matcher/find-matches";
 import { JobGrid } from "../matcher/job-grid";
-import { CardCache } from "./card-cache";
-import { type Snapshot, readChanges, readOpenJobs } from "./changes";
-
-interface Question {
-  viewerId?: string;
-  jobIds: readonly string[];
-}
-
-interface Answer {
-  /** Those whom the viewer blocked or was blocked by. */
-  blockedIds: string[];
-}
+import type { OpenJob } from "../matcher/job-table";
+import { roundedVector } from "../matcher/sphere";
+import { CardCache, type Cards } from "./card-cache";
+import { type Changes, type Snapshot, readChanges, readOpenJobs } from "./changes";
 
 export type Found = Match & { job: Delivery | undefined };
 
 const idsOf = (matches: Match[]): string[] => matches.map(({ id }) => id);
+
+// With more changes than this, searching again is quicker than looking at each.
+const MAX_CHANGES_CHECKED = 100;
+
+function mayAlter({ area, limit }: Search, matches: Match[], jobs: Changes["jobs"]): boolean {
+  const worstRank = matches[limit - 1]?.rank ?? Number.MAX_SAFE_INTEGER;
+  const mayEnter = ({ pickup, dropoff }: OpenJob) =>
+    area.rank(roundedVector(pickup), roundedVector(dropoff), worstRank) <= worstRank;
+  return (
+    jobs.length > MAX_CHANGES_CHECKED ||
+    jobs.some(([id, job]) => matches.some((match) => match.id === id) || (job && mayEnter(job)))
+  );
+}
 
 /**
  * This server's copy of the open jobs. The database stays the truth: no answer leaves before a catch-up that began
@@ -28,80 +35,86 @@ const idsOf = (matches: Match[]): string[] => matches.map(({ id }) => id);
  */
 export class JobIndex {
   private grid = new JobGrid();
-  private cards = new CardCache();
+  private cards: CardCache;
   private snapshot: Snapshot | null = null;
-  private gridVersion = 0;
-  // One at a time, or an older answer could undo a newer one.
-  private readonly ask = batched((questions: Question[]) => this.answer(questions), { maxRunning: 1, maxSize: 64 });
+  /** For each search that waits for its catch-up, the changes made since it began. */
+  private readonly watchers = new Set<Changes["jobs"][]>();
 
-  constructor(private readonly db: Database) {}
+  /**
+   * Resolves to those whom the viewer has blocked or is blocked by. Callers that arrive together share a catch-up, and
+   * only one runs at a time, or an older one could undo a newer one.
+   */
+  readonly catchUp = batched((viewerIds: (string | null)[]) => this.catchUpFor(viewerIds), { maxRunning: 1 });
 
-  async catchUp(): Promise<void> {
-    await this.ask({ jobIds: [] });
+  constructor(private readonly db: Database) {
+    this.cards = new CardCache(db);
   }
 
   /**
-   * Searches first and catches up after, so that the same round trip brings the rows of what was found. Only if the
-   * catch-up changes the answer can a second one be needed. `job` is undefined for a job that closed between the two.
+   * Searches, and reads the rows that it lacks, while the catch-up is on its way. That seldom changes the answer, so
+   * one round trip is the usual wait. `job` is undefined for one that closed after the catch-up.
    */
   async search(viewerId: string, search: Search): Promise<Found[]> {
-    const version = this.gridVersion;
-    let matches = findMatches(this.grid, search, [viewerId]);
-    const { blockedIds } = await this.ask({ viewerId, jobIds: idsOf(matches) });
-    if (version !== this.gridVersion || blockedIds.length > 0) {
-      matches = findMatches(this.grid, search, [viewerId, ...blockedIds]);
-    }
-    const jobs = await this.cardsOf(idsOf(matches));
+    const { grid } = this;
+    const changes: Changes["jobs"][] = [];
+    this.watchers.add(changes);
+    const [blockedIds, { guess, read }] = await Promise.all([
+      this.catchUp(viewerId).finally(() => this.watchers.delete(changes)),
+      // The catch-up leaves first.
+      setImmediate().then(async () => {
+        const guess = findMatches(grid, search, [viewerId]);
+        return { guess, read: await this.cards.readMissing(idsOf(guess)) };
+      }),
+    ]);
+    const holds =
+      grid === this.grid && blockedIds.length === 0 && !changes.some((jobs) => mayAlter(search, guess, jobs));
+    const matches = holds ? guess : findMatches(this.grid, search, [viewerId, ...blockedIds]);
+    const jobs = await this.cardsOf(idsOf(matches), read);
     return matches.map(({ rank, id }, index) => ({ rank, id, job: jobs[index] }));
   }
 
-  /** Undefined for each job that a search would not show this viewer. */
-  async visibleJobs(viewerId: string, jobIds: string[], now: Date): Promise<(Delivery | undefined)[]> {
-    const { blockedIds } = await this.ask({ viewerId, jobIds });
-    const isVisible = (job: Delivery) =>
-      job.shipperId !== viewerId && !blockedIds.includes(job.shipperId) && new Date(job.deliverBy) > now;
-    return (await this.cardsOf(jobIds)).map((job) => (job && isVisible(job) ? job : undefined));
+  /** Those of the jobs that a search could show this viewer. */
+  async visibleJobs(viewerId: string, jobIds: string[], now: Date): Promise<Delivery[]> {
+    const hiddenIds = [viewerId, ...(await this.catchUp(viewerId))];
+    return (await this.cardsOf(jobIds))
+      .filter((job) => job !== undefined)
+      .filter((job) => !hiddenIds.includes(job.shipperId) && new Date(job.deliverBy) > now);
   }
 
-  private async cardsOf(jobIds: string[]): Promise<(Delivery | undefined)[]> {
-    const cards = jobIds.map((id) => this.cards.get(id));
-    if (!cards.includes(undefined)) return cards;
-    await this.ask({ jobIds: jobIds.filter((_, index) => !cards[index]) });
-    return cards.map((card, index) => card ?? this.cards.get(jobIds[index]!));
+  private async cardsOf(jobIds: string[], alreadyRead?: Cards): Promise<(Delivery | undefined)[]> {
+    const known = jobIds.map((id) => alreadyRead?.get(id) ?? this.cards.get(id));
+    if (!known.includes(undefined)) return known;
+    const read = await this.cards.readMissing(jobIds.filter((_, index) => !known[index]));
+    return jobIds.map((id, index) => known[index] ?? read.get(id));
   }
 
-  private async answer(questions: Question[]): Promise<Answer[]> {
+  private async catchUpFor(viewerIds: (string | null)[]): Promise<string[][]> {
     const since = this.snapshot ?? (await this.load());
-    const viewerIds = questions.flatMap(({ viewerId }) => viewerId ?? []);
-    const cardIds = questions.flatMap(({ jobIds }) => jobIds.filter((id) => !this.cards.get(id)));
-    const { snapshot, jobs, profileIds, blocks, cards } = await readChanges(this.db, since, viewerIds, cardIds);
+    const viewers = viewerIds.filter((id) => id !== null);
+    const { snapshot, jobs, profileIds, blocks } = await readChanges(this.db, since, viewers);
 
     // The database has gone back in time, as when a replica takes over.
     if (BigInt(snapshot.next) < BigInt(since.next)) {
       this.snapshot = null;
-      return this.answer(questions);
+      return this.catchUpFor(viewerIds);
     }
 
     for (const [id, job] of jobs) {
       if (job) this.grid.put(job);
       else this.grid.remove(id);
-      this.cards.forgetJob(id);
-      this.gridVersion++;
+      this.cards.forget(id);
     }
-    for (const id of profileIds) this.cards.forgetShipper(id);
-    for (const row of cards) this.cards.keep(row);
+    for (const id of profileIds) this.cards.forget(id);
+    for (const changes of this.watchers) changes.push(jobs);
     this.snapshot = snapshot;
-    return questions.map(({ viewerId }) => ({
-      blockedIds: blocks.filter(([viewer]) => viewer === viewerId).map(([, other]) => other),
-    }));
+    return viewerIds.map((viewerId) => blocks.filter(([viewer]) => viewer === viewerId).map(([, other]) => other));
   }
 
   private async load(): Promise<Snapshot> {
     const grid = new JobGrid();
     this.snapshot = await readOpenJobs(this.db, (job) => grid.put(job));
     this.grid = grid;
-    this.cards = new CardCache();
-    this.gridVersion++;
+    this.cards = new CardCache(this.db);
     return this.snapshot;
   }
 }

@@ -5,7 +5,6 @@ import {
   type NearbyJob,
   type NearbyQuery,
   type Page,
-  type Point,
   type RouteJob,
   type RouteSearch,
   idSchema,
@@ -18,7 +17,7 @@ import { departure } from "../departure";
 import { Circle, Corridor } from "../matcher/areas";
 import type { Search } from "../matcher/find-matches";
 import { RouteLine } from "../matcher/route-line";
-import { toVector } from "../matcher/sphere";
+import { roundedVector } from "../matcher/sphere";
 import { jobIndexOf } from "./job-index";
 
 const position = z.object({ rank: z.number().int().min(0), id: idSchema });
@@ -51,14 +50,12 @@ export function findNearbyJobs(context: Context, viewerId: string, query: Nearby
   }));
 }
 
-const vectorOf = ({ lat, lng }: Point) => toVector(lat, lng);
-
 export function findJobsAlongRoute(context: Context, viewerId: string, query: RouteSearch): Promise<Page<RouteJob>> {
   const area = new Corridor(new RouteLine(query.polyline), query.maxDetourKm, query.hideAgainstTravel ?? false);
   const dueAfter = departure(query.departAt, context.clock.now());
   return searchPage(context, viewerId, query, { area, dueAfter }, (job, rank) => ({
     ...job,
     alongKm: area.alongKm(rank),
-    againstTravel: area.isAgainstTravel(vectorOf(job.pickup), vectorOf(job.dropoff)),
+    againstTravel: area.isAgainstTravel(roundedVector(job.pickup), roundedVector(job.dropoff)),
   }));
 }

@@ -97,6 +97,5 @@ export async function openRoadTrip(context: Context, viewerId: string, input: Tr
   const line = parsePolyline(input.polyline);
   const now = context.clock.now();
   const jobs = await jobIndexOf(context.db).visibleJobs(viewerId, input.jobIds, now);
-  const open = jobs.filter((job) => job !== undefined);
-  return new RoadTrip(context.maps.router, line, departure(input.departAt, now), open);
+  return new RoadTrip(context.maps.router, line, departure(input.departAt, now), jobs);
 }
