@@ -1,0 +1,25 @@
+import { randomUUID } from "node:crypto";
+
+import * as api from "@tagalong/contract";
+
+import { eventually } from "@tooling/eventually";
+
+import type { Stage } from "../server";
+import { visit } from "./visit";
+
+export async function tourAccount({ guest, codes, signUp }: Stage): Promise<void> {
+  const identifier = `${randomUUID()}@example.com`;
+  await guest.call(api.requestCode, { body: { identifier } });
+  const code = await eventually("a sign-in code", () => codes.get(identifier));
+  const session = await guest.call(api.verifyCode, { body: { identifier, code } });
+  const { refreshToken } = await guest.call(api.refreshTokens, { body: { refreshToken: session.refreshToken } });
+  await guest.call(api.signOut, { body: { refreshToken } });
+
+  const user = await signUp();
+  await user.call(api.updateMe, { body: { displayName: "Sample Visitor", photoUrl: await user.uploadPhoto() } });
+  await user.call(api.getMe);
+  await user.call(api.registerDevice, { body: { token: "sample-device" } });
+  await user.call(api.setPayoutMethod, { body: { token: "bank_ok" } });
+  await user.call(api.deleteMe);
+  await visit(guest, "/health");
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from "node:crypto";
+
+import * as api from "@tagalong/contract";
+
+import type { Cast } from ".";
+import { sampleTerms, shifted } from "../deliveries";
+import type { Stage } from "../server";
+import { visit } from "./visit";
+
+/** Resolves to the id of the Delivery that it carried. */
+export async function tourDelivery(stage: Stage, { shipper, traveler }: Cast): Promise<string> {
+  const unwanted = await shipper.call(api.createDelivery, { body: sampleTerms(stage) });
+  await shipper.call(api.discardDraft, { params: { id: unwanted.id } });
+
+  const { id } = await shipper.call(api.createDelivery, { body: sampleTerms(stage), idempotencyKey: randomUUID() });
+  const params = { id };
+  const change = () => ({ params, idempotencyKey: randomUUID() });
+  const photoUrls = [await shipper.uploadPhoto()];
+  await shipper.call(api.editDraft, { ...change(), body: sampleTerms(stage, { photoUrls }) });
+  await shipper.call(api.payDelivery, { ...change(), body: { paymentMethod: "card_ok" } });
+  await traveler.call(api.acceptDelivery, change());
+  await visit(traveler, `${photoUrls[0]}`);
+
+  const { position } = await shipper.call(api.sendMessage, { ...change(), body: { body: "It is by the door" } });
+  await traveler.call(api.getUnread);
+  await traveler.call(api.listMessages, { params });
+  await traveler.call(api.markMessagesRead, { params, body: { upTo: position } });
+
+  await traveler.call(api.pickUpDelivery, { ...change(), body: { photoUrl: await traveler.uploadPhoto() } });
+  const { pickup, trackingUrl = "", handoverCode: code = "" } = await shipper.call(api.getDelivery, { params });
+  for (const km of [1, 2, 3]) {
+    const ping = { ...shifted(pickup, km), accuracyM: 8, recordedAt: api.after(stage.clock.now(), km).toISOString() };
+    await traveler.call(api.uploadPings, { params, body: [ping] });
+  }
+  await shipper.call(api.listPings, { params });
+  await shipper.call(api.getProgress, { params });
+  await visit(stage.guest, new URL(trackingUrl).pathname);
+  await traveler.call(api.handOverDelivery, { ...change(), body: { code, photoUrl: await traveler.uploadPhoto() } });
+
+  await shipper.call(api.listDeliveries, { query: { role: "shipper" } });
+  await shipper.call(api.getReceipt, { params });
+  await traveler.call(api.getWallet);
+  await traveler.call(api.listWalletEntries);
+  await traveler.call(api.requestPayout, { body: { amountCents: 100 }, idempotencyKey: randomUUID() });
+  const notices = await shipper.call(api.listNotices);
+  await shipper.call(api.markNoticesSeen, { body: { ids: notices.items.map((notice) => notice.id) } });
+  return id;
+}

@@ -1,0 +1,23 @@
+import * as api from "@tagalong/contract";
+
+import type { Cast } from ".";
+import { deliveryIn } from "../deliveries";
+import type { Stage } from "../server";
+import { visit } from "./visit";
+
+export async function tourDesk(stage: Stage, { shipper, traveler, operator }: Cast): Promise<void> {
+  const { params } = await deliveryIn(stage, "disputed", { shipper, traveler });
+  await operator.call(api.listDisputes);
+  await operator.call(api.getDisputeCase, { params });
+  const ruling = { outcome: "cancelled", refundCents: 1000, travelerPayCents: 300, reason: "Nobody was home" } as const;
+  await operator.call(api.resolveDisputeCase, { params, body: ruling });
+
+  const [stuck] = (await operator.call(api.listStuckPayments)).items;
+  const onPayment = { params: { id: `${stuck?.deliveryId}` } };
+  await operator.call(api.retryStuckPayment, onPayment);
+  await operator.call(api.writeOffStuckPayment, { ...onPayment, body: { reason: "The card is closed" } });
+
+  await operator.call(api.listOperatorActions);
+  await operator.call(api.auditBooks);
+  await visit(operator, api.JOURNAL_CSV_PATH);
+}
