@@ -12,7 +12,8 @@ export type StoredReview = ReviewRow & { hiddenReason: string | null; replyHidde
 const hiddenReasonOf = (part: ReviewPart) =>
   sql<string | null>`(select reason from hidden_texts where review_id = reviews.id and part = ${sql.lit(part)})`;
 
-export const isVisible = sql<boolean>`${hiddenReasonOf("review")} is null`;
+// Asked as "the reason is null", the planner expects few matches and sorts every review of a user to find one page.
+export const isVisible = sql<boolean>`not exists ${hiddenReasonOf("review")}`;
 
 export const selectReviews = (db: Database) =>
   db
