@@ -1,33 +1,45 @@
-import { sql } from "kysely";
+import { type Expression, sql } from "kysely";
 
 import type { Delivery } from "@tagalong/contract";
 
 import type { Database, DeliveryRow, UserRow } from "@server/adapters/database";
-import { jobColumns, toJob } from "@server/features/deliveries";
+import { toDelivery } from "@server/features/deliveries";
 import { toPerson } from "@server/features/users";
 
 import { statement } from "./statement";
 
+// What a visitor may not see is never read.
+const jobColumns = [
+  "id",
+  "shipperId",
+  "pickupLat",
+  "pickupLng",
+  "pickupArea",
+  "dropoffLat",
+  "dropoffLng",
+  "dropoffArea",
+  "itemTitle",
+  "sizeClass",
+  "weightKg",
+  "photoIds",
+  "distanceKm",
+  "feeCents",
+] as const;
 const timeColumns = ["readyAt", "deliverBy", "createdAt", "updatedAt"] as const;
 const shipperColumns = ["displayName", "photoId", "ratingSum", "ratingCount", "completedCount"] as const;
 
-type TimeColumn = (typeof timeColumns)[number];
-
-export type CardRow = Pick<DeliveryRow, Exclude<(typeof jobColumns)[number], TimeColumn>> &
-  Record<TimeColumn, number> &
+export type CardRow = Pick<DeliveryRow, (typeof jobColumns)[number]> &
+  Record<(typeof timeColumns)[number], number> &
   Pick<UserRow, (typeof shipperColumns)[number]>;
 
 export const epochMs = (column: string) => sql<number>`round(date_part('epoch', ${sql.ref(column)}) * 1000)`;
 
-function field(table: string, column: string) {
-  const source = `${table}.${column}`;
-  const value = timeColumns.some((time) => time === column) ? epochMs(source) : sql.ref(source);
-  return sql`${value} as ${sql.raw(`"${column}"`)}`;
-}
+const named = (name: string, value: Expression<unknown>) => sql`${value} as ${sql.raw(`"${name}"`)}`;
 
 const fields = [
-  ...jobColumns.map((column) => field("deliveries", column)),
-  ...shipperColumns.map((column) => field("users", column)),
+  ...jobColumns.map((column) => named(column, sql.ref(`deliveries.${column}`))),
+  ...timeColumns.map((column) => named(column, epochMs(`deliveries.${column}`))),
+  ...shipperColumns.map((column) => named(column, sql.ref(`users.${column}`))),
 ];
 
 /** All that a list shows of a row of `deliveries`, as JSON, which the driver reads faster than it does columns. */
@@ -36,17 +48,16 @@ export const cardRow = sql<CardRow>`(
 
 export function toCard(row: CardRow): Delivery {
   const { shipperId, displayName, photoId, ratingSum, ratingCount, completedCount } = row;
-  return toJob(
-    {
-      ...row,
-      readyAt: new Date(row.readyAt),
-      deliverBy: new Date(row.deliverBy),
-      createdAt: new Date(row.createdAt),
-      updatedAt: new Date(row.updatedAt),
-    },
-    // An account with an open job cannot be deleted.
-    toPerson({ id: shipperId, displayName, photoId, ratingSum, ratingCount, completedCount, deletedAt: null }),
-  );
+  // An account with an open job cannot be deleted.
+  const shipper = { id: shipperId, displayName, photoId, ratingSum, ratingCount, completedCount, deletedAt: null };
+  const job: Partial<DeliveryRow> = {
+    ...row,
+    readyAt: new Date(row.readyAt),
+    deliverBy: new Date(row.deliverBy),
+    createdAt: new Date(row.createdAt),
+    updatedAt: new Date(row.updatedAt),
+  };
+  return toDelivery(job as DeliveryRow, "visitor", () => toPerson(shipper));
 }
 
 const selectCards = statement(sql<{ cards: CardRow[] }>`
