@@ -1,6 +1,6 @@
 import type { Browser, BrowserContextOptions, Page } from "playwright-core";
 
-import { type Point, getMe } from "@tagalong/contract";
+import { type Point, getMe, listNotices, markNoticesSeen } from "@tagalong/contract";
 
 import type { TestUser } from "@server/testing";
 
@@ -29,6 +29,9 @@ export function watchConsole(page: Page, report: (problem: string) => void): voi
 /** What the app has stored after signing in. */
 async function storedSession(user: TestUser) {
   const me = await user.call(getMe);
+  // What setting the scene gave notice of would cover the screen under test.
+  const { items } = await user.call(listNotices);
+  await user.call(markNoticesSeen, { body: { ids: items.map(({ id }) => id) } });
   return [
     { name: "user", value: JSON.stringify(me) },
     { name: "tokens", value: JSON.stringify(user.tokens) },

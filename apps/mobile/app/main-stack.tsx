@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { EditProfile } from "@/features/auth";
+import { Chat } from "@/features/chat";
 import { FindPeople } from "@/features/community";
 import { DeliveryDetail } from "@/features/deliveries";
 import { JobDetail } from "@/features/jobs";
@@ -9,6 +10,8 @@ import { PublicProfile } from "@/features/profile";
 import { NewRequest } from "@/features/requests";
 import { ReplyScreen, ReviewScreen } from "@/features/reviews";
 import { RouteSearch, SavedRoutes } from "@/features/route-search";
+import { Settings } from "@/features/settings";
+import { Wallet } from "@/features/wallet";
 import type { StackParams } from "@/lib/navigation";
 
 import { stackOptions } from "./container";
@@ -32,6 +35,9 @@ export function MainStack() {
       <Stack.Screen name="JobDetail" component={JobDetail} options={{ title: "Job" }} />
       <Stack.Screen name="RouteSearch" component={RouteSearch} options={{ title: "Plan route" }} />
       <Stack.Screen name="SavedRoutes" component={SavedRoutes} options={{ title: "Saved routes" }} />
+      <Stack.Screen name="Chat" component={Chat} options={{ title: "Chat" }} />
+      <Stack.Screen name="Wallet" component={Wallet} options={{ title: "Wallet" }} />
+      <Stack.Screen name="Settings" component={Settings} options={{ title: "Settings" }} />
     </Stack.Navigator>
   );
 }

@@ -1,9 +1,11 @@
 import { useKeepMeFresh } from "@/features/auth";
+import { useNotices } from "@/features/notices";
 import { useTracking } from "@/features/tracking";
 
 /** What runs for as long as someone is signed in, whichever screen shows. */
 export function Services() {
   useKeepMeFresh();
   useTracking();
+  useNotices();
   return null;
 }

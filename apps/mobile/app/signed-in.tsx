@@ -6,7 +6,7 @@ import { getStateFromPath } from "@react-navigation/native";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 
 import { takeLaunchPath } from "@/lib/launch";
-import { type StackParams, paths } from "@/lib/navigation";
+import { type StackParams, paths, rootNavigator } from "@/lib/navigation";
 import { persistenceFor } from "@/lib/query-persistence";
 import { queryClient } from "@/lib/react-query";
 
@@ -26,7 +26,7 @@ export function SignedIn({ userId }: { userId: string }) {
   return (
     <GestureHandlerRootView>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistenceFor(userId)}>
-        <Container<StackParams> linking={linking} initialState={initialState}>
+        <Container<StackParams> ref={rootNavigator} linking={linking} initialState={initialState}>
           <Portal.Host>
             <MainStack />
             <Services />

@@ -8,6 +8,8 @@ import { Community } from "@/features/community";
 import { MyJobs, TravelerHome } from "@/features/jobs";
 import { MyProfile } from "@/features/profile";
 import { ShipperHome } from "@/features/requests";
+import { Wallet } from "@/features/wallet";
+import { useUnread } from "@/hooks/use-unread";
 import type { TabParams } from "@/lib/navigation";
 import { useRole } from "@/lib/session";
 
@@ -27,6 +29,8 @@ function AboveTabBar({ children }: { children: ReactNode }) {
 
 export function Tabs() {
   const isTraveler = useRole() === "traveler";
+  const shipperUnread = useUnread({ role: "shipper" });
+  const travelerUnread = useUnread({ role: "traveler" });
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -37,10 +41,11 @@ export function Tabs() {
       <Tab.Screen
         name="Home"
         component={isTraveler ? TravelerHome : ShipperHome}
-        options={{ title: isTraveler ? "Find jobs" : "My deliveries" }}
+        options={{ title: isTraveler ? "Find jobs" : "My deliveries", tabBarBadge: isTraveler ? 0 : shipperUnread }}
       />
-      <Tab.Screen name="MyJobs" component={MyJobs} options={{ title: "My jobs" }} />
+      <Tab.Screen name="MyJobs" component={MyJobs} options={{ title: "My jobs", tabBarBadge: travelerUnread }} />
       <Tab.Screen name="Community" component={Community} options={{ title: "Community" }} />
+      <Tab.Screen name="WalletTab" component={Wallet} options={{ title: "Wallet" }} />
       <Tab.Screen name="Profile" component={MyProfile} options={{ title: "Profile" }} />
     </Tab.Navigator>
   );

@@ -14,3 +14,6 @@ export function showServerError<Values extends FieldValues>(
   for (const { name, message } of placed) form.setError(name, { message });
   if (placed.length === 0) form.setError("root", { message: errorMessage(error) });
 }
+
+/** An amount as it stands in an input: "13.50". */
+export const toDollars = (cents: number): string => (cents / 100).toFixed(2);

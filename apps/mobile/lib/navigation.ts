@@ -1,12 +1,17 @@
-import type { LinkingOptions, NavigatorScreenParams, RouteProp } from "@react-navigation/native";
+import {
+  type LinkingOptions,
+  type NavigatorScreenParams,
+  type RouteProp,
+  createNavigationContainerRef,
+} from "@react-navigation/native";
 
-import type { DeliveryGroup } from "@tagalong/contract";
+import type { DeliveryGroup, Role } from "@tagalong/contract";
 
 export type TabParams = {
   Home: { group?: DeliveryGroup } | undefined;
   MyJobs: undefined;
   Community: undefined;
-  WalletTab: undefined;
+  WalletTab: StackParams["Wallet"];
   Profile: undefined;
 };
 
@@ -26,10 +31,9 @@ export type StackParams = {
   Report: { kind: string; id: string };
   Sanction: { kind: string; id: string };
   FindPeople: undefined;
-  Wallet: undefined;
-  PayoutMethod: undefined;
+  Wallet: { role?: Role } | undefined;
   Settings: undefined;
-  OperatorDesk: undefined;
+  OperatorDesk: { tab?: string } | undefined;
   OperatorCase: { id: string };
 };
 
@@ -47,6 +51,9 @@ declare global {
     }
   }
 }
+
+/** The signed-in navigator, for what runs outside any screen. */
+export const rootNavigator = createNavigationContainerRef<StackParams>();
 
 export const entryPaths = { SignIn: "sign-in", ProfileSetup: "profile-setup" };
 
@@ -72,7 +79,6 @@ export const paths: NonNullable<LinkingOptions<StackParams>["config"]> = {
     Sanction: "operator/sanction/:kind/:id",
     FindPeople: "people",
     Wallet: "profile/wallet",
-    PayoutMethod: "payout-method",
     Settings: "settings",
     OperatorDesk: "operator",
     OperatorCase: "operator/cases/:id",

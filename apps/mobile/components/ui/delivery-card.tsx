@@ -12,6 +12,7 @@ import { Card } from "./card";
 import { QuietText } from "./quiet-text";
 import { IconLine, Stops } from "./rows";
 import { StarChip, StateChip } from "./tag";
+import { UnreadLine } from "./unread-line";
 
 interface DeliveryCardProps {
   delivery: Delivery;
@@ -56,6 +57,7 @@ export function DeliveryCard({ delivery, onPress, children, footer }: DeliveryCa
         <IconLine icon="clock-outline">{formatWindow(delivery.readyAt, delivery.deliverBy)}</IconLine>
       </View>
       {children}
+      <UnreadLine deliveryId={delivery.id} />
       <View style={[styles.row, styles.last]}>
         <Text variant="titleMedium" style={{ color: colors.primary, fontWeight: "700" }}>
           {isShipper ? formatCents(delivery.feeCents) : `Earn ${formatCents(delivery.earningCents)}`}

@@ -20,3 +20,4 @@ export { Bone, CardsSkeleton } from "./skeleton";
 export { Strip } from "./strip";
 export { StarChip, StateChip, Tag } from "./tag";
 export { TopTabs } from "./top-tabs";
+export { Split } from "./split";

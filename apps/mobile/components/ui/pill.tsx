@@ -3,6 +3,8 @@ import { ActivityIndicator, Icon, Text, TouchableRipple } from "react-native-pap
 
 import { space, useAppTheme } from "@/lib/theme";
 
+import { CountBadge } from "./count-badge";
+
 interface PillProps {
   label: string;
   onPress: () => unknown;
@@ -14,11 +16,24 @@ interface PillProps {
   destructive?: boolean;
   /** The Traveler's next step. */
   large?: boolean;
+  /** Unread messages, in a red badge. */
+  count?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The app's button. Unlike Paper's, it is large enough for a thumb and wraps large text. */
-export function Pill({ label, onPress, mode = "filled", icon, busy, disabled, destructive, large, style }: PillProps) {
+export function Pill({
+  label,
+  onPress,
+  mode = "filled",
+  icon,
+  busy,
+  disabled,
+  destructive,
+  large,
+  count = 0,
+  style,
+}: PillProps) {
   const { colors } = useAppTheme();
   const accent = destructive ? colors.error : colors.primary;
   const [backgroundColor, color] = {
@@ -33,7 +48,7 @@ export function Pill({ label, onPress, mode = "filled", icon, busy, disabled, de
     <TouchableRipple
       borderless
       role="button"
-      aria-label={label}
+      aria-label={count > 0 ? `${label}, ${count}` : label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
@@ -48,6 +63,7 @@ export function Pill({ label, onPress, mode = "filled", icon, busy, disabled, de
         <Text variant={large ? "titleMedium" : "labelLarge"} style={[styles.label, { color }]}>
           {label}
         </Text>
+        <CountBadge count={count} />
       </View>
     </TouchableRipple>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { Text, TouchableRipple } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { HEADER_HEIGHT, RADIUS, space, useAppTheme } from "@/lib/theme";
 
@@ -16,8 +16,31 @@ function Bubble({ text, isError }: { text?: string; isError?: boolean }) {
   );
 }
 
+function NoticeBubble({ text1, text2, onPress }: ToastConfigParams<unknown>) {
+  const { colors } = useAppTheme();
+  const words = { color: colors.inverseOnSurface };
+  return (
+    <TouchableRipple
+      borderless
+      role="link"
+      onPress={onPress}
+      style={[styles.bubble, styles.notice, { backgroundColor: colors.inverseSurface }]}
+    >
+      <View aria-live="polite">
+        <Text variant="titleSmall" numberOfLines={1} style={words}>
+          {text1}
+        </Text>
+        <Text variant="bodyMedium" numberOfLines={2} style={words}>
+          {text2}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
 const config: ToastConfig = {
   success: () => null,
+  notice: (notice) => notice.isVisible && <NoticeBubble {...notice} />,
   info: ({ text1, isVisible }) => isVisible && <Bubble text={text1} />,
   error: ({ text1, isVisible }) => isVisible && <Bubble text={text1} isError />,
 };
@@ -28,6 +51,7 @@ export function Toasts() {
 }
 
 const styles = StyleSheet.create({
+  notice: { width: "92%" },
   bubble: {
     maxWidth: 480,
     marginHorizontal: space.page,

@@ -2,6 +2,8 @@ import dayjs from "dayjs";
 
 import { type Delivery, HOUR, type Place, type SizeClass, deliveryDistanceKm, suggestedFee } from "@tagalong/contract";
 
+import { toDollars } from "@/lib/forms";
+
 export const WINDOW_HOURS = [2, 4, 8, 24] as const;
 const USUAL_HOURS = 4;
 
@@ -22,8 +24,6 @@ export type RequestValues = {
   /** In dollars. Null follows the suggestion, as the places and the size change. */
   fee: string | null;
 };
-
-export const toDollars = (cents: number): string => (cents / 100).toFixed(2);
 
 export function blankRequest(now: Date): RequestValues {
   const nextHour = dayjs(now).add(1, "hour").startOf("hour");

@@ -6,6 +6,7 @@ import type { DeliveryAction, DeliveryDetail } from "@tagalong/contract";
 
 import { ActionBar } from "@/components/screens";
 import { Pill } from "@/components/ui";
+import { useUnread } from "@/hooks/use-unread";
 
 import { isCodeLocked } from "../stages";
 import { CancelDelivery, GiveJobBack } from "./cancel-delivery";
@@ -36,6 +37,7 @@ interface ActionProps {
 function Action({ delivery, action, isMain }: ActionProps) {
   const { navigate } = useNavigation();
   const { id, cancelTerms, viewerRole } = delivery;
+  const unread = useUnread({ deliveryId: id });
   const buttons: Partial<Record<DeliveryAction, ReactElement>> = {
     pickup: <PickUp delivery={delivery} />,
     deliver: <HandOver delivery={delivery} />,
@@ -58,6 +60,7 @@ function Action({ delivery, action, isMain }: ActionProps) {
         large={viewerRole === "traveler" && delivery.state !== "delivered"}
         icon="message-text-outline"
         label="Chat"
+        count={unread}
         onPress={() => navigate("Chat", { deliveryId: id })}
       />
     ),

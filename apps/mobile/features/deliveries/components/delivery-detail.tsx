@@ -6,6 +6,7 @@ import { type DeliveryDetail as Detail, messages } from "@tagalong/contract";
 
 import { QueryView, ScrollScreen } from "@/components/screens";
 import { IconLine, Notice, PersonRow } from "@/components/ui";
+import { ReceiptCard } from "@/features/payments";
 import { DeliveryReviews } from "@/features/reviews";
 import { LocationWarning } from "@/features/tracking";
 import type { ScreenProps } from "@/lib/navigation";
@@ -57,6 +58,7 @@ function PartyView({ delivery, onRefresh }: { delivery: Detail; onRefresh: () =>
       <DeliveryReviews delivery={delivery} />
       <ItemCard delivery={delivery} />
       <Timeline delivery={delivery} />
+      <ReceiptCard delivery={delivery} />
       <OtherActions delivery={delivery} />
     </ScrollScreen>
   );

@@ -1,0 +1,2 @@
+export { allowAlerts, useAlertPermission } from "./api/alert-permission";
+export { useNotices } from "./use-notices";

@@ -1,0 +1,21 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+
+import { type Delivery, type Receipt, SECOND, getReceipt } from "@tagalong/contract";
+
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+
+const ENDED = ["delivered", "cancelled", "expired"];
+
+const awaitsGateway = (payment: Receipt["payment"] | undefined) =>
+  payment?.status === "held" || payment?.refund?.status === "pending";
+
+/** Money moves with the state, and a little after it when the gateway is slow. */
+export const useReceipt = ({ id, state }: Delivery) =>
+  useQuery({
+    queryKey: ["wallet", "receipt", id, state],
+    queryFn: ({ signal }) => call(getReceipt, { params: { id }, signal }),
+    placeholderData: keepPreviousData,
+    ...useWhileFocused(),
+    refetchInterval: (query) => ENDED.includes(state) && awaitsGateway(query.state.data?.payment) && 10 * SECOND,
+  });

@@ -1,0 +1,59 @@
+import { View } from "react-native";
+import { Divider, Text } from "react-native-paper";
+
+import type { Delivery, Receipt } from "@tagalong/contract";
+
+import { AmountRow, Bone, Card, IconLine, Pill, QuietText, Split, Tag } from "@/components/ui";
+
+import { useReceipt } from "../api/get-receipt";
+import { entryNote } from "../words";
+import { CardLines } from "./card-lines";
+
+const STILL_EARNING = ["accepted", "picked_up", "in_transit", "disputed"];
+
+function EarningLines({ receipt: { feeCents, shareCents, earning }, state }: { receipt: Receipt; state: string }) {
+  const isExpected = !earning && STILL_EARNING.includes(state);
+  const cents = earning?.amountCents ?? (isExpected ? shareCents : 0);
+  return (
+    <>
+      <AmountRow label="Delivery fee" cents={feeCents} />
+      {cents === shareCents && <AmountRow label="Tagalong’s 20%" cents={shareCents - feeCents} />}
+      <Divider />
+      <AmountRow strong label={isExpected ? "You earn on delivery" : "You earned"} cents={cents} />
+      {earning && <IconLine icon="wallet-outline">{entryNote(earning) ?? "Added to your available balance."}</IconLine>}
+    </>
+  );
+}
+
+function Lines({ delivery }: { delivery: Delivery }) {
+  const { data: receipt, error, isPaused, refetch } = useReceipt(delivery);
+  if (!receipt) {
+    if (isPaused) return <QuietText>This will load when the connection returns.</QuietText>;
+    return error ? <Pill mode="text" label="Load the receipt" onPress={refetch} /> : <Bone height={96} />;
+  }
+  const { feeCents, payment, viewerRole, isFrozen, earning } = receipt;
+  return (
+    <>
+      {payment && <CardLines feeCents={feeCents} payment={payment} />}
+      {viewerRole === "traveler" && <EarningLines receipt={receipt} state={delivery.state} />}
+      {isFrozen && !earning && <IconLine icon="snowflake">This money is frozen until support has decided.</IconLine>}
+    </>
+  );
+}
+
+export function ReceiptCard({ delivery }: { delivery: Delivery }) {
+  if (delivery.state === "draft") return null;
+  return (
+    <View role="region" aria-label="Receipt">
+      <Card>
+        <Split>
+          <Text variant="titleMedium" role="heading">
+            Receipt
+          </Text>
+          <Tag tone="warning" label="Test mode" />
+        </Split>
+        <Lines delivery={delivery} />
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+
+import { type Role, listWalletEntries } from "@tagalong/contract";
+
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { call } from "@/lib/api";
+import { pagedQuery } from "@/lib/react-query";
+
+export const useEntries = (role: Role) =>
+  useInfiniteQuery({
+    ...pagedQuery(["wallet", "entries", role], (cursor, signal) =>
+      call(listWalletEntries, { query: { role, cursor }, signal }),
+    ),
+    ...useWhileFocused(),
+  });

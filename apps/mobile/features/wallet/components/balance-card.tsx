@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { Divider, Text } from "react-native-paper";
+
+import { type Wallet, formatCents } from "@tagalong/contract";
+
+import { AmountRow, Card, IconLine, Pill, QuietText, Split, Tag } from "@/components/ui";
+import { useAppTheme } from "@/lib/theme";
+
+import { PayoutMethodSheet } from "./payout-method-sheet";
+
+export function BalanceCard({ wallet: { availableCents, pendingCents, payoutMethod } }: { wallet: Wallet }) {
+  const { colors } = useAppTheme();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const close = () => setIsChoosing(false);
+  return (
+    <View role="region" aria-label="Balance">
+      <Card>
+        <Split>
+          <QuietText>Available</QuietText>
+          <Tag tone="warning" label="Test mode" />
+        </Split>
+        <Text variant="displaySmall" maxFontSizeMultiplier={1.5} style={{ color: colors.primary, fontWeight: "700" }}>
+          {formatCents(availableCents)}
+        </Text>
+        <AmountRow label="Pending" cents={pendingCents} />
+        <QuietText variant="bodySmall">An earning becomes available 24 hours after its delivery.</QuietText>
+        <Divider />
+        <Split>
+          <View style={{ flex: 1 }}>
+            <IconLine icon="bank-outline">{payoutMethod?.label ?? "No payout method yet"}</IconLine>
+          </View>
+          <Pill mode="text" label={payoutMethod ? "Change" : "Add one"} onPress={() => setIsChoosing(true)} />
+        </Split>
+      </Card>
+      <PayoutMethodSheet visible={isChoosing} onDismiss={close} onSaved={close} />
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from "react";
+
+import { useNavigation, useRoute } from "@react-navigation/native";
+
+import { roleSchema } from "@tagalong/contract";
+
+import { ActionBar, EmptyState, PagedList, QueryView, Screen } from "@/components/screens";
+import { Bone, Pill, QuietText, Split, Tag, TopTabs } from "@/components/ui";
+import type { StackParams } from "@/lib/navigation";
+import { useRole } from "@/lib/session";
+
+import { useWallet } from "../api/get-wallet";
+import { useEntries } from "../api/list-entries";
+import { BalanceCard } from "./balance-card";
+import { EntryCard } from "./entry-card";
+import { PayoutSheet } from "./payout-sheet";
+
+const SIDES = [
+  { value: "shipper", label: "Payments" },
+  { value: "traveler", label: "Earnings" },
+] as const;
+
+function Payments() {
+  return (
+    <PagedList
+      query={useEntries("shipper")}
+      header={
+        <Split>
+          <QuietText>No real money moves.</QuietText>
+          <Tag tone="warning" label="Test mode" />
+        </Split>
+      }
+      empty={
+        <EmptyState
+          icon="receipt-text-outline"
+          title="No payments yet"
+          message="What you pay for deliveries, and any refund, is listed here."
+        />
+      }
+      renderItem={(entry) => <EntryCard entry={entry} />}
+    />
+  );
+}
+
+function Earnings() {
+  const wallet = useWallet();
+  const [isRequesting, setIsRequesting] = useState(false);
+  const { availableCents = 0, payoutMethod } = wallet.data ?? {};
+  return (
+    <>
+      <PagedList
+        query={useEntries("traveler")}
+        onRefresh={wallet.refetch}
+        header={
+          <QueryView query={wallet} skeleton={<Bone height={220} />}>
+            {(balances) => <BalanceCard wallet={balances} />}
+          </QueryView>
+        }
+        empty={
+          <EmptyState compact icon="cash" title="No earnings yet" message="Carry a delivery to earn 80% of its fee." />
+        }
+        renderItem={(entry) => <EntryCard entry={entry} />}
+      />
+      <ActionBar>
+        <Pill
+          label="Request payout"
+          disabled={!payoutMethod || availableCents === 0}
+          onPress={() => setIsRequesting(true)}
+        />
+      </ActionBar>
+      {isRequesting && payoutMethod && (
+        <PayoutSheet
+          availableCents={availableCents}
+          methodLabel={payoutMethod.label}
+          onClose={() => setIsRequesting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Opens on the active role's side. The other is a tap away, since any account can act as both. */
+export function Wallet() {
+  const navigation = useNavigation();
+  const params = useRoute().params as StackParams["Wallet"];
+  const role = roleSchema.catch(useRole()).parse(params?.role);
+  return (
+    <Screen top={<TopTabs tabs={SIDES} value={role} onChange={(next) => navigation.setParams({ role: next })} />}>
+      {role === "shipper" ? <Payments /> : <Earnings />}
+    </Screen>
+  );
+}
