@@ -6,6 +6,7 @@ import { FindPeople } from "@/features/community";
 import { DeliveryDetail } from "@/features/deliveries";
 import { JobDetail } from "@/features/jobs";
 import { ReportScreen, SanctionScreen } from "@/features/moderation";
+import { OperatorCase, OperatorDesk } from "@/features/operator";
 import { PublicProfile } from "@/features/profile";
 import { NewRequest } from "@/features/requests";
 import { ReplyScreen, ReviewScreen } from "@/features/reviews";
@@ -38,6 +39,8 @@ export function MainStack() {
       <Stack.Screen name="Chat" component={Chat} options={{ title: "Chat" }} />
       <Stack.Screen name="Wallet" component={Wallet} options={{ title: "Wallet" }} />
       <Stack.Screen name="Settings" component={Settings} options={{ title: "Settings" }} />
+      <Stack.Screen name="OperatorDesk" component={OperatorDesk} options={{ title: "Operator's desk" }} />
+      <Stack.Screen name="OperatorCase" component={OperatorCase} options={{ title: "Dispute" }} />
     </Stack.Navigator>
   );
 }

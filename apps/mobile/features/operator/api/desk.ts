@@ -1,0 +1,23 @@
+import { type QueryKey, useInfiniteQuery } from "@tanstack/react-query";
+
+import { type Page, SECOND } from "@tagalong/contract";
+
+import { useWhileFocused } from "@/hooks/use-while-focused";
+import { pagedQuery, queryClient } from "@/lib/react-query";
+
+/** Other people's cases are never kept on the operator's device. */
+export const unstored = { meta: { persist: false } } as const;
+
+export const deskKey = (...parts: string[]): QueryKey => ["operator", ...parts];
+export const refreshDesk = (): void => void queryClient.invalidateQueries({ queryKey: deskKey() });
+
+export const useDeskList = <Item>(
+  name: string,
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<Item>>,
+) => useInfiniteQuery({ ...pagedQuery(deskKey(name), fetchPage), ...useWhileFocused(30 * SECOND), ...unstored });
+
+/** For lists whose rows are known by their Delivery. */
+export const byDelivery = <Item extends { deliveryId: string }>(page: Page<Item>): Page<Item & { id: string }> => ({
+  ...page,
+  items: page.items.map((item) => ({ ...item, id: item.deliveryId })),
+});

@@ -1,0 +1,8 @@
+import { listOperatorActions } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+import { useDeskList } from "./desk";
+
+export const useOperatorActions = () =>
+  useDeskList("actions", (cursor, signal) => call(listOperatorActions, { query: { cursor }, signal }));

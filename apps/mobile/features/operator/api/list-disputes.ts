@@ -1,0 +1,10 @@
+import { listDisputes } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+import { byDelivery, useDeskList } from "./desk";
+
+export const useDisputes = (status: "waiting" | "resolved") =>
+  useDeskList(`${status} disputes`, (cursor, signal) =>
+    call(listDisputes, { query: { status, cursor }, signal }).then(byDelivery),
+  );

@@ -1,0 +1,10 @@
+import { listStuckPayments } from "@tagalong/contract";
+
+import { call } from "@/lib/api";
+
+import { byDelivery, useDeskList } from "./desk";
+
+export const useStuckPayments = () =>
+  useDeskList("stuck payments", (cursor, signal) =>
+    call(listStuckPayments, { query: { cursor }, signal }).then(byDelivery),
+  );

@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { EmptyState, Screen } from "@/components/screens";
+import { TopTabs } from "@/components/ui";
+import { ModerationPanel } from "@/features/moderation";
+import type { ScreenProps } from "@/lib/navigation";
+import { useMe } from "@/lib/session";
+
+import { ActionLog } from "./action-log";
+import { Books } from "./books";
+import { DisputeQueue } from "./dispute-queue";
+import { StuckPayments } from "./stuck-payments";
+
+const TABS = [
+  { value: "disputes", label: "Disputes", Panel: DisputeQueue },
+  { value: "stuck", label: "Stuck", Panel: StuckPayments },
+  { value: "reports", label: "Reports", Panel: ModerationPanel },
+  { value: "books", label: "Books", Panel: Books },
+  { value: "log", label: "Log", Panel: ActionLog },
+] as const;
+
+export function OperatorDesk({ route: { params } }: ScreenProps<"OperatorDesk">) {
+  const navigation = useNavigation();
+  if (!useMe().isOperator) return <EmptyState icon="shield-lock-outline" title="For operators only" />;
+  const { value, Panel } = TABS.find((tab) => tab.value === params?.tab) ?? TABS[0];
+  return (
+    <Screen top={<TopTabs tabs={TABS} value={value} onChange={(tab) => navigation.setParams({ tab })} />}>
+      <Panel />
+    </Screen>
+  );
+}

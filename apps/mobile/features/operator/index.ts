@@ -1,0 +1,2 @@
+export { OperatorCase } from "./components/operator-case";
+export { OperatorDesk } from "./components/operator-desk";
