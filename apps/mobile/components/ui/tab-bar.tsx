@@ -28,6 +28,10 @@ function Item({ label, icon, onPress, isSelected = false, isRaised, count = 0 }:
       style={styles.item}
     >
       <>
+        {/* Before the badge, so that the words read in the order of the spoken label. */}
+        <Text variant="labelSmall" numberOfLines={1} maxFontSizeMultiplier={1.15} style={[styles.label, { color }]}>
+          {label}
+        </Text>
         {isRaised ? (
           <View style={[styles.raised, { backgroundColor: colors.primary, borderColor: colors.background }]}>
             <Icon source={icon} size={26} color={colors.onPrimary} />
@@ -38,9 +42,6 @@ function Item({ label, icon, onPress, isSelected = false, isRaised, count = 0 }:
             <CountBadge count={count} style={styles.badge} />
           </View>
         )}
-        <Text variant="labelSmall" numberOfLines={1} maxFontSizeMultiplier={1.15} style={[styles.label, { color }]}>
-          {label}
-        </Text>
       </>
     </TouchableRipple>
   );
@@ -68,7 +69,7 @@ export function TabBar({ items }: { items: TabBarItem[] }) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   items: { ...column, flexDirection: "row" },
-  item: { flex: 1, height: 62, alignItems: "center", justifyContent: "flex-end", gap: 2, paddingBottom: 7 },
+  item: { flex: 1, height: 62, flexDirection: "column-reverse", alignItems: "center", gap: 2, paddingBottom: 7 },
   icon: { width: 52, height: 30, borderRadius: 15, alignItems: "center", justifyContent: "center" },
   raised: {
     width: 56,
