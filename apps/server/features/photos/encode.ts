@@ -2,6 +2,7 @@ import sharp from "sharp";
 
 import { MAX_PHOTO_PIXELS } from "@tagalong/contract";
 
+import { batched } from "@server/lib/batch";
 import { ApiError } from "@server/lib/errors";
 
 const LONGEST_SIDE = { full: 1600, small: 320 };
@@ -18,7 +19,7 @@ function refuseOtherFormats(bytes: Buffer): void {
 }
 
 /** Upright, and with no metadata: a phone writes the place of the shot there. */
-export async function encodePhoto(bytes: Buffer): Promise<Record<PhotoSize, Buffer>> {
+async function encode(bytes: Buffer): Promise<Record<PhotoSize, Buffer>> {
   refuseOtherFormats(bytes);
   const shrink = (source: Buffer, side: number): Promise<Buffer> =>
     sharp(source, { limitInputPixels: MAX_PHOTO_PIXELS, autoOrient: true, failOn: "error" })
@@ -33,3 +34,9 @@ export async function encodePhoto(bytes: Buffer): Promise<Record<PhotoSize, Buff
   });
   return { full, small: await shrink(full, LONGEST_SIDE.small) };
 }
+
+/** Two at a time: a large photo takes much memory, and one of the four threads that also read files and compress. */
+export const encodePhoto = batched((photos: Buffer[]) => Promise.all(photos.map(encode)), {
+  maxSize: 1,
+  maxRunning: 2,
+});
