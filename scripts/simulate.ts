@@ -46,10 +46,12 @@ async function playShare(clusterUrl: string | undefined): Promise<void> {
   }
 }
 
+const stopping = new AbortController();
+
 async function playInProcess(cluster: string, share: { seed: number; deliveries: number }): Promise<SeedOutcome[]> {
   const flags = Object.entries({ ...share, cluster }).map(([name, value]) => `--${name}=${value}`);
   const script = [...process.execArgv, fileURLToPath(import.meta.url)];
-  const { stdout } = await promisify(execFile)(process.execPath, [...script, ...flags]);
+  const { stdout } = await promisify(execFile)(process.execPath, [...script, ...flags], { signal: stopping.signal });
   return stdout
     .split("\n")
     .filter((line) => line.startsWith("{"))
@@ -57,6 +59,7 @@ async function playInProcess(cluster: string, share: { seed: number; deliveries:
 }
 
 async function playAll(): Promise<void> {
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => stopping.abort());
   // Round trips are most of the work, and cost less over a socket file than over TCP.
   const config = { fsync: "off", full_page_writes: "off", unix_socket_directories: "/tmp" };
   const postgres = findPostgres() ? await startPostgres(config) : undefined;
@@ -80,7 +83,16 @@ async function playAll(): Promise<void> {
   }
 
   const all = shares(options.deliveries, DELIVERIES_PER_SEED * SEEDS_PER_PROCESS, options.seed);
-  await pMap(all, playAndReport, { concurrency: options.processes }).finally(() => postgres?.stop());
+  try {
+    await pMap(all, playAndReport, { concurrency: options.processes });
+  } catch (error) {
+    console.error(stopping.signal.aborted ? `Stopped after ${played} deliveries.` : error);
+    process.exitCode = 1;
+    return;
+  } finally {
+    stopping.abort();
+    await postgres?.stop();
+  }
   console.table(tally);
   console.log(failures === 0 ? "Every audit passed, and not one cent is astray." : `${failures} seeds failed.`);
   process.exitCode = failures === 0 ? 0 : 1;

@@ -62,6 +62,7 @@ describe("the database itself refuses", () => {
 describe("the audit", () => {
   test("passes sound books", async () => {
     expect(await runAudit(db)).toMatchObject({ ok: true, counts: { postings: 13, deliveries: 4, gatewayRecords: 4 } });
+    expect((await db.transaction().execute((tx) => auditSnapshot(tx, 1))).ok).toBe(true);
   });
 
   const unguarded = "alter table postings disable trigger user, drop constraint posting_balances;";
@@ -80,6 +81,11 @@ describe("the audit", () => {
     ["1300 cents are on hold", `${unguarded} delete from postings where kind = 'capture'`],
     ["Payout .* its postings do not bear out", `${unguarded} delete from postings where kind = 'payout_paid'`],
     ["shows 0 pending and 541 available", "update wallets set available_cents = 541 where available_cents = 540"],
+    [
+      "gave up 40 cents",
+      `insert into postings (posted_at, kind, user_id, earnings_available, revenue)
+       values ('2030-01-01', 'forfeit', '${paid.traveler.id}', 40, -40)`,
+    ],
     ["entries differ", "update ledger_entries set amount_cents = 999 where type = 'refund'"],
     ["what its state calls for", `update deliveries set state = 'delivered' where id = '${open.id}'`],
     ["what its state calls for", `update deliveries set fee_cents = 1400 where id = '${paid.id}'`],
@@ -103,7 +109,7 @@ describe("the audit", () => {
     const tx = await db.startTransaction().execute();
     try {
       await sql.raw(corruption).execute(tx);
-      const report = await auditSnapshot(tx);
+      const report = await auditSnapshot(tx, 2);
       expect(report.ok).toBe(false);
       expect(report.checks.flatMap(({ problems }) => problems)).toContainEqual(expect.stringMatching(problem));
     } finally {

@@ -31,11 +31,10 @@ async function checkBooks(db: Database, name: string, query: string): Promise<Ch
   return { name, problemCount: rows[0]?.total ?? 0, problems: rows.map(({ problem }) => problem) };
 }
 
-async function checkGateway(db: Database, records: number): Promise<Check> {
+async function checkGateway(db: Database, slices: number): Promise<Check> {
   const check: Check = { name: "The books agree with the gateway", problemCount: 0, problems: [] };
-  const of = 1 + Math.floor(records / RECORDS_PER_SLICE);
-  for (let index = 0; index < of; index += 1) {
-    const slice: Slice = { index, of };
+  for (let index = 0; index < slices; index += 1) {
+    const slice: Slice = { index, of: slices };
     const found = [...(await compareHolds(db, slice)), ...(await comparePayouts(db, slice))];
     check.problemCount += found.length;
     check.problems = [...check.problems, ...found].slice(0, PROBLEMS_NAMED);
@@ -43,13 +42,13 @@ async function checkGateway(db: Database, records: number): Promise<Check> {
   return check;
 }
 
-export async function auditSnapshot(tx: Transaction): Promise<AuditReport> {
+export async function auditSnapshot(tx: Transaction, recordsPerSlice = RECORDS_PER_SLICE): Promise<AuditReport> {
   // Every check reads whole tables. With stale statistics, a nested loop would read one again for each row.
   await sql`select set_config('enable_nestloop', 'off', true), set_config('jit', 'off', true)`.execute(tx);
   const counts = await countRecords(tx);
   const checks: Check[] = [];
   for (const [name, query] of Object.entries(bookChecks)) checks.push(await checkBooks(tx, name, query));
-  checks.push(await checkGateway(tx, counts.gatewayRecords));
+  checks.push(await checkGateway(tx, 1 + Math.floor(counts.gatewayRecords / recordsPerSlice)));
   return { ok: checks.every(({ problemCount }) => problemCount === 0), counts, checks };
 }
 

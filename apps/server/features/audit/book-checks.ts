@@ -34,6 +34,14 @@ where (taken, owed, sent, first_user, last_user, intent.due_at is not null) is d
   case when status = 'paid' then e.amount_cents else 0 end,
   e.user_id::text, e.user_id::text, status = 'pending')`;
 
+const wrongForfeits = `
+select format('%s gave up %s cents, with no failed payout before it', user_id, earnings_available) as problem
+from postings as f
+where kind = 'forfeit' and not exists (
+  select from postings as p
+  where p.kind = 'payout_failed' and p.user_id = f.user_id and p.id < f.id
+    and -p.earnings_available >= f.earnings_available)`;
+
 /** What each Delivery's state says its refund and pay must be. Both are null until it has ended. */
 const owed = `
 select d.id, d.state, d.shipper_id, d.traveler_id, d.fee_cents as fee,
@@ -112,7 +120,7 @@ where due_at is null and not stuck
 export const bookChecks: Record<string, string> = {
   "Every posting sums to zero": unbalancedPostings,
   "Wallets agree with the journal": wrongWallets,
-  "Payouts agree with the journal": wrongPayouts,
+  "Payouts agree with the journal": `${wrongPayouts} union all ${wrongForfeits}`,
   "Every Delivery's money fits its state": wrongDeliveries,
   "No payment is forgotten": forgottenPayments,
 };

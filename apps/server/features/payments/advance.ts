@@ -49,13 +49,14 @@ async function recordReply(tx: Transaction, now: Date, asked: PaymentRow, reply:
 
 /** Calls and records until the payment has no open intent, or the gateway stops answering. */
 export async function carryOutIntents(context: Context, start: PaymentRow): Promise<void> {
-  const { db, clock, gateway } = context;
+  const { db, clock, gateway, log } = context;
   let payment = start.intent === "authorize" ? await lookUpAuthorization(context, start) : start;
   while (payment?.intent) {
     const asked = payment;
     const reply = await askGateway(context, () => callFor(gateway, asked));
     if (reply === "unknown") return;
     payment = await db.transaction().execute((tx) => recordReply(tx, clock.now(), asked, reply));
+    if (payment?.stuck) log.warn({ deliveryId: payment.deliveryId }, "a payment is stuck, and waits for an operator");
   }
 }
 

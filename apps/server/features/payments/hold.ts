@@ -12,7 +12,7 @@ import { REPEATABLE_FOR_MS, afterAuthorization, awaitsAuthorization } from "./au
 import { addPendingEntry } from "./entries";
 import { ASK_AGAIN_MS, askGateway } from "./gateway-calls";
 import { keyOf, noFailure } from "./payment-plan";
-import { lockPayments, postFor, savePayment } from "./payment-rows";
+import { latestOf, lockPayments, postFor, savePayment } from "./payment-rows";
 
 interface HoldRequest {
   deliveryId: string;
@@ -64,14 +64,14 @@ async function recordIntent(tx: Transaction, now: Date, request: HoldRequest): P
 async function recordOutcome(
   tx: Transaction,
   now: Date,
-  { id, deliveryId }: PaymentRow,
+  asked: PaymentRow,
   reply: GatewayReply | "unknown",
   open: OpenDraft,
 ): Promise<{ payment: PaymentRow; isPaid: boolean }> {
+  const { deliveryId } = asked;
   const attempts = await lockPayments(tx, deliveryId);
   const isPaid = attempts.some(({ inUse }) => inUse);
-  const payment = attempts.find((attempt) => attempt.id === id);
-  if (!payment) throw new Error(`Payment ${id} is missing`);
+  const payment = latestOf(asked, attempts);
   if (reply === "unknown" && payment.state === "authorizing") {
     return { isPaid, payment: await savePayment(tx, now, { ...payment, failure: "timeout" }) };
   }

@@ -12,11 +12,14 @@ export async function lockPayments(tx: Transaction, deliveryId: string): Promise
   return tx.selectFrom("payments").selectAll().where("deliveryId", "=", deliveryId).execute();
 }
 
-export async function lockAgain(tx: Transaction, { id, deliveryId }: PaymentRow): Promise<PaymentRow> {
-  const payment = (await lockPayments(tx, deliveryId)).find((attempt) => attempt.id === id);
+export function latestOf({ id }: PaymentRow, attempts: PaymentRow[]): PaymentRow {
+  const payment = attempts.find((attempt) => attempt.id === id);
   if (!payment) throw new Error(`Payment ${id} is missing`);
   return payment;
 }
+
+export const lockAgain = async (tx: Transaction, payment: PaymentRow): Promise<PaymentRow> =>
+  latestOf(payment, await lockPayments(tx, payment.deliveryId));
 
 /** For a caller who has the Delivery locked. */
 export const paymentInUse = (tx: Transaction, deliveryId: string): Promise<PaymentRow> =>
