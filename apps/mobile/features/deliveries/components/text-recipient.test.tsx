@@ -1,0 +1,47 @@
+import { Platform, Share } from "react-native";
+
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import ExpoSMS from "expo-sms/build/ExpoSMS";
+
+import { renderScreen } from "@/testing/render-screen";
+
+import { TextRecipient } from "./text-recipient";
+
+// The native half of expo-sms, after its ExpoSMSModule.swift and SMSModule.kt.
+jest.mock("expo-sms/build/ExpoSMS", () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
+
+const trackingUrl = "https://tagalong.example/t/abc";
+const delivery = { shipper: { displayName: "Sample Shipper" }, itemTitle: "Keys", handoverCode: "0042", trackingUrl };
+const codeThenLink = expect.stringMatching(/^Sample Shipper .*"Keys".* 0042\. .* https:\/\/tagalong\.example\/t\/abc$/);
+const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+
+async function textRecipient({ canText }) {
+  ExpoSMS.isAvailableAsync.mockResolvedValue(canText);
+  renderScreen(<TextRecipient delivery={delivery} />);
+  fireEvent.press(screen.getByRole("button", { name: "Text the Recipient" }));
+  await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
+
+test("the composer opens with the code and the link, and closing it unsent is no failure", async () => {
+  ExpoSMS.sendSMSAsync.mockResolvedValue({ result: Platform.OS === "ios" ? "cancelled" : "unknown" });
+  await textRecipient({ canText: true });
+  expect(ExpoSMS.sendSMSAsync).toHaveBeenCalledWith([], codeThenLink, {});
+  expect([share.mock.calls, screen.queryByText(/0042/)]).toEqual([[], null]);
+});
+
+test("a device that cannot text gets the share sheet", async () => {
+  await textRecipient({ canText: false });
+  expect(share).toHaveBeenCalledWith({ message: codeThenLink });
+  expect(ExpoSMS.sendSMSAsync).not.toHaveBeenCalled();
+});
+
+test("with no messaging app, the message is shown to be copied", async () => {
+  ExpoSMS.sendSMSAsync.mockRejectedValue(new Error("No messaging application available"));
+  await textRecipient({ canText: true });
+  expect(screen.getByText(/0042/).props).toMatchObject({ selectable: true, children: codeThenLink });
+});
