@@ -6,7 +6,7 @@ import { deliveryIn, shifted } from "@server/testing";
 import { eventually } from "@tooling/eventually";
 
 import { choosePhoto, inspect, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
-import { fillHandover, linger, openOnTheRoad, pickUp, placesOn, trailOf, travel } from "./support/carrying";
+import { fillHandover, linger, loseSignal, openOnTheRoad, pickUp, placesOn, trailOf, travel } from "./support/carrying";
 import { startNetwork } from "./support/hostile-network";
 
 const app = setUpApp();
@@ -24,9 +24,10 @@ test("acceptance 7: offline for 3 minutes reads Last seen 3 min ago, and the que
   await pickUp(page);
   await trailReaches(shipper, id, 1);
 
-  await setOffline(page, true);
+  await loseSignal(page);
   const way = northOf(delivery.pickup, 12);
   await travel(app, page, way);
+  await see(page, "Your way is saved");
   const shipperPage = await openOnTheRoad(app, shipper, `deliveries/${id}`);
   await see(shipperPage, "Last seen 3 min ago");
   await see(shipperPage, "Sample Traveler has your item");
@@ -104,8 +105,8 @@ test("8 hours offline survive a cold start, which shows the addresses, and uploa
     () => navigator.serviceWorker.controller && localStorage.getItem("query-cache")?.includes("98 Example Avenue"),
   );
 
+  await loseSignal(page);
   network.mode = "down";
-  await setOffline(page, true);
   const queued = (8 * HOUR) / PING_INTERVAL_MS;
   await linger(app, page, queued);
   await page.reload();

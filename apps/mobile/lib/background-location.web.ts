@@ -4,9 +4,6 @@ import type { LocationAccess } from "./location-access";
 import { type Fix, positionPermission, requestPositionPermission, watchFixes } from "./position";
 import { usePretendPosition } from "./pretend-position";
 
-// A pretend drive is sped up, so its pings are too.
-const PRETEND_SPACING_MS = SECOND;
-
 export const locationWording = {
   background: "A browser shares it only while this page is open, so keep it open on the way.",
   remedy: "Allow location for this site in your browser, beside the address.",
@@ -25,11 +22,13 @@ export function receiveFixes(receive: Receiver): void {
   receiver = receive;
 }
 
-const reportNow = (fix: Fix) =>
-  receiver?.(
-    [{ ...fix, recordedAt: new Date().toISOString() }],
-    usePretendPosition.getState().driving ? PRETEND_SPACING_MS : undefined,
-  );
+/** A pretend drive is sped up, so its pings are too, and its arrival always counts. */
+function pretendSpacingMs(): number | undefined {
+  const { point, driving } = usePretendPosition.getState();
+  return driving ? SECOND : point ? 0 : undefined;
+}
+
+const reportNow = (fix: Fix) => receiver?.([{ ...fix, recordedAt: new Date().toISOString() }], pretendSpacingMs());
 
 /** A repeat starts afresh, since a watcher that was refused once stays silent. */
 export async function startFixes(): Promise<void> {

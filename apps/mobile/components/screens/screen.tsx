@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -30,13 +30,22 @@ export function Screen({ children, top, footer }: ScreenProps) {
   );
 }
 
+interface ScrollScreenProps extends ScreenProps {
+  onRefresh?: () => Promise<unknown>;
+  /** The page returns to its top when this changes, to show the news there. */
+  newsKey?: string;
+}
+
 /** A page that scrolls, padded, with a gap between its children. */
-export function ScrollScreen({ children, onRefresh, ...frame }: ScreenProps & { onRefresh?: () => Promise<unknown> }) {
+export function ScrollScreen({ children, onRefresh, newsKey, ...frame }: ScrollScreenProps) {
   const insets = useSafeAreaInsets();
   const refresh = usePullToRefresh(onRefresh);
+  const page = useRef<ScrollView>(null);
+  useEffect(() => void page.current?.scrollTo({ y: 0 }), [newsKey]);
   return (
     <Screen {...frame}>
       <ScrollView
+        ref={page}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refresh} />}

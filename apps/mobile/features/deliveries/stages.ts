@@ -39,7 +39,7 @@ export function summarize(delivery: DeliveryDetail): Summary {
     case "draft":
       return { headline: "Not posted yet", detail: "Travelers will see it once you have paid." };
     case "open":
-      return { headline: "Looking for a Traveler", detail: "Your card is charged only when the item is delivered." };
+      return { headline: "Looking for a Traveler", detail: "The fee is held on your card, not yet charged." };
     case "accepted":
       return {
         headline: isShipper ? `${traveler} will pick it up` : "Head to the pickup",

@@ -10,7 +10,10 @@ import { renderScreen } from "@/testing/render-screen";
 import { LocationSheet, LocationWarning, mayCarry } from ".";
 
 jest.mock("expo-location/build/ExpoLocation", () => jest.requireActual("@/testing/phone-location").nativeLocation);
-jest.mock("expo-task-manager/build/ExpoTaskManager", () => jest.requireActual("@/testing/phone-location").nativeTaskManager);
+jest.mock(
+  "expo-task-manager/build/ExpoTaskManager",
+  () => jest.requireActual("@/testing/phone-location").nativeTaskManager,
+);
 jest.mock("@/features/places", () => ({ useCanPretend: () => false }));
 jest.mock("@/hooks/use-map-info", () => ({ useMapInfo: () => ({}) }));
 
@@ -60,7 +63,9 @@ test.each([
   screen.getByText(NEEDED);
   expect([phone.prompts, await mayCarry(), onGranted.mock.calls]).toEqual([prompts, false, []]);
 
-  const openSettings = jest.spyOn(Linking, "openSettings").mockImplementation(async () => void (phone.grant = "always"));
+  const openSettings = jest
+    .spyOn(Linking, "openSettings")
+    .mockImplementation(async () => void (phone.grant = "always"));
   await press("Open Settings");
   await pass(3000);
   expect([openSettings.mock.calls.length, onGranted.mock.calls.length]).toEqual([1, 1]);

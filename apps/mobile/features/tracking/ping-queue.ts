@@ -8,7 +8,7 @@ import { inTurn } from "./in-turn";
 import { thinFixes } from "./thin-fixes";
 
 /** A trip's pings are numbered from 0 and stored in pages, so that a fix rewrites one page however long the queue. */
-export const PAGE_SIZE = 100;
+const PAGE_SIZE = 100;
 const PREFIX = "tracking/";
 
 interface Trip {
@@ -23,7 +23,7 @@ interface Queue {
   trips: Record<string, Trip>;
 }
 
-export interface Batch {
+interface Batch {
   pings: Ping[];
   /** The number of the ping after its last. */
   end: number;

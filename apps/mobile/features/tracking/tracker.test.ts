@@ -18,6 +18,7 @@ function launch() {
   jest.doMock("expo-secure-store/build/ExpoSecureStore", () => keychain);
   jest.doMock("expo-location/build/ExpoLocation", () => nativeLocation);
   jest.doMock("expo-task-manager/build/ExpoTaskManager", () => nativeTaskManager);
+  jest.doMock("expo", () => ({ createPermissionHook() {}, isRunningInExpoGo: () => false }));
   jest.doMock("expo-network", () => ({}));
   jest.doMock("@/lib/toast", () => ({}));
   jest.requireActual("@/lib/api/axios").http.defaults.adapter = (config) => server.adapter(config);
@@ -87,7 +88,10 @@ describe("field case: iOS ignores the time interval", () => {
 });
 
 test("field case: the receiver has no fix yet, and takes no turn from the first real one", async () => {
-  const noFix = [readingAt(START + 15_000, { lat: 0, lng: 0 }), readingAt(START + 16_000, { lat: 1, lng: 1, accuracy: -1 })];
+  const noFix = [
+    readingAt(START + 15_000, { lat: 0, lng: 0 }),
+    readingAt(START + 16_000, { lat: 1, lng: 1, accuracy: -1 }),
+  ];
   await settled(phone.wake([...noFix, readingAt(START + 17_000)]));
   expect(secondsOf("books")).toEqual([0, 17]);
 });

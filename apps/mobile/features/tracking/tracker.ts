@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-import { CARRYING_STATES, type Delivery, PING_INTERVAL_MS } from "@tagalong/contract";
+import { CARRYING_STATES, type Delivery, PING_INTERVAL_MS, type Point } from "@tagalong/contract";
 
 import { receiveFixes, startFixes, stopFixes } from "@/lib/background-location";
 import { type Fix, currentFix } from "@/lib/position";
@@ -12,8 +12,8 @@ import { inTurn } from "./in-turn";
 import { carriedTrips, clearQueues, closeTrip, enqueue, openTrip, queuedTrips } from "./ping-queue";
 import { isUsable } from "./thin-fixes";
 
-/** `lastFix` is this device's newest position while it carries, between pings too. */
-export const useTracker = create<{ isCarrying: boolean; lastFix?: Fix }>(() => ({ isCarrying: false }));
+/** `position` is this device's newest while it carries, between pings too. */
+export const useTracker = create<{ isCarrying: boolean; position?: Point }>(() => ({ isCarrying: false }));
 
 const switching = inTurn();
 
@@ -21,7 +21,7 @@ const switching = inTurn();
 const matchFixesToTrips = ({ start }: { start: boolean }): Promise<void> =>
   switching(async () => {
     const isCarrying = (await carriedTrips()).length > 0;
-    useTracker.setState(isCarrying ? { isCarrying } : { isCarrying, lastFix: undefined });
+    useTracker.setState(isCarrying ? { isCarrying } : { isCarrying, position: undefined });
     if (!isCarrying) await stopFixes();
     // Refused without permission, which the screens warn of; it is tried again when that changes.
     else if (start) await startFixes().catch(() => undefined);
@@ -41,7 +41,8 @@ export function flushPings(): Promise<void> {
 
 async function recordFixes(fixes: Fix[], spacingMs = PING_INTERVAL_MS): Promise<void> {
   const usable = fixes.filter(isUsable);
-  if (usable.length > 0) useTracker.setState({ lastFix: usable.at(-1) });
+  const [newest, shown] = [usable.at(-1), useTracker.getState().position];
+  if (newest && (newest.lat !== shown?.lat || newest.lng !== shown.lng)) useTracker.setState({ position: newest });
   const isQueued = await enqueue(usable, spacingMs);
   await (isQueued || fixes.length === 0 ? flushPings() : matchFixesToTrips({ start: false }));
 }

@@ -28,7 +28,7 @@ async function extendTrail(id: string, known: Trail | undefined, signal: AbortSi
 }
 
 /** The way travelled so far, read on whenever there is a newer ping. */
-export function useTrail({ id, pickupPhotoUrl }: Delivery, newestPingAt: string | undefined): Point[] {
+export function useTrail({ id, pickupPhotoUrl }: Delivery, newestPingAt: string | undefined): Point[] | undefined {
   const { data } = useQuery({
     queryKey: trailKey(id),
     queryFn: ({ signal }) => extendTrail(id, queryClient.getQueryData(trailKey(id)), signal),
@@ -38,5 +38,5 @@ export function useTrail({ id, pickupPhotoUrl }: Delivery, newestPingAt: string 
   useEffect(() => {
     void queryClient.invalidateQueries({ queryKey: trailKey(id) }, { cancelRefetch: false });
   }, [id, newestPingAt]);
-  return data?.points ?? [];
+  return data?.points;
 }

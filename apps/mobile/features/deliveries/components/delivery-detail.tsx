@@ -15,7 +15,7 @@ import { useDelivery } from "../api/get-delivery";
 import { useProgress } from "../api/get-progress";
 import { useReviewPrompt } from "../hooks/use-review-prompt";
 import { DetailSkeleton } from "../skeleton/detail-skeleton";
-import { isCodeLocked, nextStopOf } from "../stages";
+import { isCodeLocked, isUnderWay, nextStopOf } from "../stages";
 import { NextStepBar, OtherActions } from "./delivery-actions";
 import { DisputeCard } from "./dispute-card";
 import { HandoverCode } from "./handover-code";
@@ -38,6 +38,7 @@ function PartyView({ delivery, onRefresh }: { delivery: Detail; onRefresh: () =>
       top={<LiveMap delivery={delivery} progress={progress} />}
       footer={<NextStepBar delivery={delivery} />}
       onRefresh={onRefresh}
+      newsKey={isUnderWay(delivery) ? "under way" : delivery.state}
     >
       {stop && <LocationWarning />}
       {isCodeLocked(delivery) && <Notice tone="error">{messages.codeLocked}</Notice>}

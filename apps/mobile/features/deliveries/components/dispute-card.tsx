@@ -1,4 +1,4 @@
-import { Text } from "react-native-paper";
+import { Divider, Text } from "react-native-paper";
 
 import type { DeliveryDetail } from "@tagalong/contract";
 
@@ -17,6 +17,7 @@ export function DisputeCard({ delivery: { dispute, viewerRole } }: { delivery: D
       <QuietText variant="bodySmall">{formatDateTime(openedAt)}</QuietText>
       {resolution && (
         <>
+          <Divider />
           <Text variant="titleSmall">Support’s decision</Text>
           <Text variant="bodyMedium">{resolution}</Text>
         </>

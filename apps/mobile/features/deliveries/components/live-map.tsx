@@ -12,14 +12,14 @@ import { TripMap } from "./trip-map";
 /** A Traveler's own pin comes from their device, so it keeps moving with no signal. */
 export function LiveMap({ delivery, progress }: { delivery: Delivery; progress?: LiveProgress }) {
   const isTravelling = nextStopOf(delivery) !== undefined;
-  const lastFix = useTracker((tracker) => isTravelling && tracker.lastFix);
+  const ownPosition = useTracker((tracker) => isTravelling && tracker.position);
   const pretendPoint = usePretendPosition(({ point }) => isTravelling && point);
   const trail = useTrail(delivery, progress?.position?.recordedAt);
-  const traveler = pretendPoint || lastFix || progress?.position;
+  const traveler = pretendPoint || ownPosition || progress?.position;
   return (
     <>
       {isTravelling && <PretendBanner />}
-      <TripMap delivery={delivery} traveler={traveler} trail={trail} eta={progress?.eta} />
+      <TripMap delivery={delivery} traveler={traveler} trail={trail} progress={progress} />
     </>
   );
 }

@@ -5,11 +5,12 @@ import { type DeliveryDetail, lastSeenLabel } from "@tagalong/contract";
 
 import { QuietText, StateChip, Tag } from "@/components/ui";
 import { formatTime } from "@/lib/dayjs";
+import { useIsOnline } from "@/lib/network";
 import { space, useAppTheme } from "@/lib/theme";
 
 import type { LiveProgress } from "../api/get-progress";
 import { useNow } from "../hooks/use-now";
-import { USUAL_COURSE, summarize } from "../stages";
+import { USUAL_COURSE, nextStopOf, summarize } from "../stages";
 
 /** A stale position gives no arrival time, which would only mislead. */
 function Arrival({ progress: { position, eta, receivedAt } }: { progress: LiveProgress }) {
@@ -46,6 +47,7 @@ function StageBar({ reached }: { reached: number }) {
 export function Status({ delivery, progress }: { delivery: DeliveryDetail; progress?: LiveProgress }) {
   const { headline, detail } = summarize(delivery);
   const reached = USUAL_COURSE.indexOf(delivery.state);
+  const isOutOfReach = !useIsOnline() && nextStopOf(delivery) === "dropoff";
   return (
     <View style={styles.status}>
       <View style={styles.head}>
@@ -54,7 +56,11 @@ export function Status({ delivery, progress }: { delivery: DeliveryDetail; progr
         </Text>
         <StateChip state={delivery.state} />
       </View>
-      {progress && <Arrival progress={progress} />}
+      {isOutOfReach ? (
+        <Tag icon="cloud-off-outline" label="Your way is saved, and is sent once you have signal" />
+      ) : (
+        progress && <Arrival progress={progress} />
+      )}
       <QuietText>{detail}</QuietText>
       {reached >= 0 && <StageBar reached={reached} />}
     </View>

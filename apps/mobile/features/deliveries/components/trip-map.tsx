@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { type Delivery, type Point, type Progress, decodeLine } from "@tagalong/contract";
@@ -15,21 +16,25 @@ interface TripMapProps {
   delivery: Delivery;
   traveler?: Point | null;
   trail?: Point[];
-  eta?: Progress["eta"];
+  progress?: Progress;
 }
 
 /** The whole road from pickup to drop-off; under way, the trail behind the Traveler and the road ahead. */
-export function TripMap({ delivery: { id, state, pickup, dropoff }, traveler, trail = [], eta }: TripMapProps) {
+export function TripMap({ delivery: { id, state, pickup, dropoff }, traveler, trail, progress }: TripMapProps) {
   const road = useRoadRoute(pickup, dropoff);
-  const isTravelled = trail.length > 1;
-  const polyline = eta ? eta.polyline : road.data?.polyline;
-  const way = polyline ? decodeLine(polyline) : [(eta && traveler) || pickup, dropoff];
+  const isTravelled = trail !== undefined && trail.length > 1;
+  const position = progress?.position;
+  const polyline = position ? progress?.eta?.polyline : road.data?.polyline;
+  const showsWay = Boolean(position) || (!isTravelled && !road.isLoading);
 
-  const lines: MapLine[] = [];
-  if (isTravelled) lines.push({ id: "trail", points: trail, tone: "trail" });
-  if (eta || (!isTravelled && !road.isLoading)) {
-    lines.push({ id: "way", points: way, tone: polyline ? "route" : "estimate" });
-  }
+  // Kept apart from the Traveler's own pin, which moves every second.
+  const lines = useMemo(() => {
+    const behind: MapLine[] = isTravelled ? [{ id: "trail", points: trail, tone: "trail" }] : [];
+    const ahead: MapLine = polyline
+      ? { id: "way", points: decodeLine(polyline), tone: "route" }
+      : { id: "way", points: [position ?? pickup, dropoff], tone: "estimate" };
+    return showsWay ? [...behind, ahead] : behind;
+  }, [isTravelled, trail, polyline, position, pickup, dropoff, showsWay]);
 
   const pins: MapPin[] = [
     { id: "pickup", kind: "pickup", point: pickup, label: `Pickup: ${pickup.label}` },

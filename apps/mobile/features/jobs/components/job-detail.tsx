@@ -52,8 +52,8 @@ export function JobDetail({ route: { params } }: ScreenProps<"JobDetail">) {
     if (isOwn) navigation.dispatch(StackActions.replace("DeliveryDetail", { id: params.id }));
   }, [isOwn, navigation, params.id]);
 
-  const isLapsed = query.data?.viewerRole === "visitor" && !query.data.actions.includes("accept");
-  if (hasCode(accept.error, "job_gone") || (isRefusal(query.error) && query.error.status === 404)) {
+  const isClosed = query.data?.viewerRole === "visitor" && !query.data.actions.includes("accept");
+  if (isClosed || hasCode(accept.error, "job_gone") || (isRefusal(query.error) && query.error.status === 404)) {
     const action = {
       label: "Find another job",
       onPress: () => navigation.goBack(),
@@ -64,7 +64,7 @@ export function JobDetail({ route: { params } }: ScreenProps<"JobDetail">) {
     );
   }
 
-  const footer = !isLapsed && (
+  const footer = (
     <ActionBar>
       <Pill large label="Accept" busy={accept.isPending} onPress={() => gate.run(() => accept.mutate())} />
     </ActionBar>
