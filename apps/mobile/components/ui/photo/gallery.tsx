@@ -11,11 +11,19 @@ import { Photo } from "./photo";
 export function Gallery({ urls, label = "Photo" }: { urls: string[]; label?: string }) {
   const [enlarged, setEnlarged] = useState<string>();
   if (urls.length === 0) return null;
+  const labelAt = (position: number) => (urls.length > 1 ? `${label} ${position + 1}` : label);
   return (
     <View style={styles.row}>
       {urls.map((url, position) => (
-        <TouchableRipple key={url} borderless role="button" onPress={() => setEnlarged(url)} style={styles.tile}>
-          <Photo url={url} small label={urls.length > 1 ? `${label} ${position + 1}` : label} style={styles.fill} />
+        <TouchableRipple
+          key={url}
+          borderless
+          role="button"
+          aria-label={labelAt(position)}
+          onPress={() => setEnlarged(url)}
+          style={styles.tile}
+        >
+          <Photo url={url} small label={labelAt(position)} style={styles.fill} />
         </TouchableRipple>
       ))}
       {enlarged && (

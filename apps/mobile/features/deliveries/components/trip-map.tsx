@@ -1,7 +1,14 @@
 import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { type Delivery, type Point, type Progress, decodeLine } from "@tagalong/contract";
+import {
+  type Delivery,
+  MAX_DISTANCE_KM,
+  type Point,
+  type Progress,
+  decodeLine,
+  greatCircleKm,
+} from "@tagalong/contract";
 
 import { MapCanvas, type MapLine, type MapPin } from "@/components/map";
 import { useRoadRoute } from "@/features/places";
@@ -42,7 +49,9 @@ export function TripMap({ delivery: { id, state, pickup, dropoff }, traveler, tr
   ];
   if (traveler) pins.push({ id: "traveler", kind: "traveler", point: traveler, label: "The Traveler" });
 
-  const fit = [...pins.map(({ point }) => point), ...lines.flatMap(({ points }) => points)];
+  // One stray fix from far away must not shrink the trip to a dot.
+  const isLocal = (point: Point) => greatCircleKm(point, pickup) <= 2 * MAX_DISTANCE_KM;
+  const fit = [...pins.map(({ point }) => point), ...lines.flatMap(({ points }) => points)].filter(isLocal);
   // The view stays as it was panned, and moves only for a new stage or a Traveler a few kilometres further on.
   const reach = traveler && [traveler.lat, traveler.lng].map((degrees) => Math.round(degrees * 30));
   return (
