@@ -5,11 +5,10 @@ import { DAY, createReview, handOverDelivery, replyToReview } from "@tagalong/co
 import { deliveryIn, signUpTraveler } from "@server/testing";
 import { reviewedDelivery } from "@server/testing/reviews";
 
-import { accessibilityFaults, screenshot, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
+import { choose, inspect, screenshot, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
 
 const app = setUpApp();
 
-const choose = (page, name) => page.getByRole("radio", { name, exact: true }).click();
 const seePicture = (page, name) => page.getByRole("img", { name }).first().waitFor();
 
 test("acceptance 11: a 4-star review shows on the Traveler's profile, and a second is refused", async () => {
@@ -28,8 +27,7 @@ test("acceptance 11: a 4-star review shows on the Traveler's profile, and a seco
   await see(page, "Choose from 1 to 5 stars");
   await choose(page, "4 stars");
   await type(page, "Comment (optional)", "Friendly, and kept me posted <b>all</b> the way.");
-  await screenshot(page, "review");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await inspect(page, "review");
   await tap(page, "Save");
   await page.waitForURL("**/app/home*");
 
@@ -42,8 +40,7 @@ test("acceptance 11: a 4-star review shows on the Traveler's profile, and a seco
   await page.getByRole("link", { name: /Sample Traveler/ }).click();
   await seePicture(page, "Rated 4.5 out of 5 from 2 reviews");
   await see(page, "Friendly, and kept me posted <b>all</b> the way.");
-  await screenshot(page, "profile");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await inspect(page, "profile");
 });
 
 test("a skipped review stays offered, survives a lost connection, and can be edited for 7 days", async () => {
@@ -88,8 +85,7 @@ test("the reviewed person filters their reviews and replies once, on a small pho
 
   const page = await app.open(traveler, "profile", { viewport: { width: 320, height: 640 } });
   await see(page, "on time, of 2 carried");
-  await screenshot(page, "my-profile");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await inspect(page, "my-profile");
   await tap(page, "My reviews");
   await tap(page, "Filter");
   await choose(page, "As Shipper");

@@ -22,6 +22,10 @@ export const seeGone = (page: Page, text: Words): Promise<void> =>
 export const tap = (page: Page, name: Words): Promise<void> =>
   page.getByRole("button", { name, exact: true }).last().click();
 
+export const choose = (page: Page, name: Words): Promise<void> =>
+  page.getByRole("radio", { name, exact: true }).click();
+export const openTab = (page: Page, name: Words): Promise<void> => page.getByRole("tab", { name }).click();
+
 export const type = (page: Page, label: string, text: string): Promise<void> =>
   page.getByRole("textbox", { name: label, exact: true }).fill(text);
 

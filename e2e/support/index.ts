@@ -1,5 +1,5 @@
 export { accessibilityFaults, inspect } from "./accessibility";
-export { choosePhoto, moveTo, screenshot, see, seeGone, setOffline, tap, type } from "./actions";
+export { choose, choosePhoto, moveTo, openTab, screenshot, see, seeGone, setOffline, tap, type } from "./actions";
 export { type App, setUpApp } from "./app";
 export { FAKE_CAMERA } from "./browser";
 export { nextStep, payWith, pinPlace, searchPlace } from "./requests";
