@@ -82,6 +82,8 @@ function buildTheme(base: MD3Theme, palette: typeof light) {
       onSecondary: palette.onPrimary,
       secondaryContainer: palette.primaryContainer,
       onSecondaryContainer: palette.onPrimaryContainer,
+      tertiaryContainer: palette.primaryContainer,
+      onTertiaryContainer: palette.onPrimaryContainer,
       elevation: { level0: "transparent", level1: card, level2: card, level3: card, level4: card, level5: card },
     },
   };

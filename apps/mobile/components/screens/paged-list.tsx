@@ -46,6 +46,7 @@ export function PagedList<Item extends { id: string }>({
         <FlashList
           ref={listRef}
           {...refresh}
+          tabIndex={0}
           data={pages.flatMap((page) => page.items)}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
