@@ -5,8 +5,8 @@ import { HOUR, getDelivery, listDeliveries, searchNearby } from "@tagalong/contr
 import { deliveryIn, shifted, signUpTraveler } from "@server/testing";
 
 import {
-  accessibilityFaults,
   choosePhoto,
+  inspect,
   nextStep,
   payWith,
   pinPlace,
@@ -22,11 +22,6 @@ const app = setUpApp();
 const downtown = { lat: 39, lng: -98 };
 const shipments = async (shipper) => (await shipper.call(listDeliveries, { query: { role: "shipper" } })).items;
 const valueOf = (page, name) => page.getByRole("textbox", { name }).inputValue();
-
-async function inspect(page, name) {
-  await screenshot(page, name);
-  expect(await accessibilityFaults(page), name).toEqual([]);
-}
 
 test("acceptance 2: places 60 km apart block the step", async () => {
   const page = await app.open(await app.server.signUp(), "requests/new", { position: downtown });

@@ -2,9 +2,19 @@ import { expect, test } from "vitest";
 
 import { DAY, HOUR, getMe, signOut } from "@tagalong/contract";
 
-import { accessibilityFaults, choosePhoto, screenshot, see, setOffline, setUpApp, tap, type } from "./support";
+import {
+  FAKE_CAMERA,
+  accessibilityFaults,
+  choosePhoto,
+  screenshot,
+  see,
+  setOffline,
+  setUpApp,
+  tap,
+  type,
+} from "./support";
 
-const app = setUpApp();
+const app = setUpApp({ browserArgs: FAKE_CAMERA });
 
 async function signIn(page, email) {
   await type(page, "E-mail or phone", email);
@@ -25,7 +35,8 @@ test("acceptance 1: a new account's Home says No deliveries yet", async () => {
   await tap(page, "Save");
   await see(page, "Name needs at least 2 characters");
   await type(page, "Name", "Sample Shipper");
-  await choosePhoto(page, () => tap(page, "Add photo"));
+  await tap(page, "Add photo");
+  await choosePhoto(page, () => tap(page, "Choose from library"));
   await see(page, "Change photo");
   await screenshot(page, "profile-setup");
   expect(await accessibilityFaults(page)).toEqual([]);
@@ -108,4 +119,22 @@ test("a revoked session ends at sign-in, with nothing of the account left on the
   await page.reload();
   await page.waitForURL("**/app/sign-in");
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Token|deliveries|Sample User/);
+});
+
+test("a photo from the camera is stored as the profile's, and shown", async () => {
+  const user = await app.server.signUp();
+  const page = await app.open(user, "profile/edit", {
+    permissions: ["camera"],
+    viewport: { width: 1280, height: 800 },
+  });
+  await tap(page, "Add photo");
+  await screenshot(page, "photo-source-wide");
+  await tap(page, "Take a photo");
+  await screenshot(page, "viewfinder-wide");
+  await tap(page, "Take photo");
+  await page.locator("img[src^='blob:']").waitFor();
+  await tap(page, "Save");
+  await see(page, "No deliveries yet");
+  await screenshot(page, "home-wide");
+  expect((await user.call(getMe)).photoUrl).toMatch(/^\/photos\//);
 });
