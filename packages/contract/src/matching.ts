@@ -8,7 +8,7 @@ import { pointQuery } from "./geometry";
 
 export const RADIUS_KM = { min: 1, max: 25, default: 5 } as const;
 export const DETOUR_KM = { min: 1, max: 10, default: 2 } as const;
-export const MAX_POLYLINE_CHARACTERS = 200_000;
+export const MAX_POLYLINE_CHARACTERS = 100_000;
 export const MAX_ROUTE_KM = 5000;
 
 export const polylineInput = z

@@ -11,7 +11,7 @@ export interface Position {
 const TIE_KM = 1e-9;
 // A road takes under a hundred steps to measure a point against. A scribble, where no part can be ruled out, takes
 // one for each of its segments, and soon runs out.
-const STEPS_AT_START = 1_000_000;
+const STEPS_AT_START = 300_000;
 const STEPS_PER_POINT = 200;
 
 /** The parts still to be looked at, as pairs of vertices. Each halving adds one pair. */

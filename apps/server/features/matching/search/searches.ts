@@ -45,8 +45,8 @@ async function searchPage<Item>(
 export function findNearbyJobs(context: Context, viewerId: string, query: NearbyQuery): Promise<Page<NearbyJob>> {
   const area = new Circle(query, query.radiusKm);
   return searchPage(context, viewerId, query, { area, dueAfter: context.clock.now() }, (job, rank) => ({
-    ...job,
     awayKm: area.awayKm(rank),
+    ...job,
   }));
 }
 
@@ -54,8 +54,8 @@ export function findJobsAlongRoute(context: Context, viewerId: string, query: Ro
   const area = new Corridor(new RouteLine(query.polyline), query.maxDetourKm, query.hideAgainstTravel ?? false);
   const dueAfter = departure(query.departAt, context.clock.now());
   return searchPage(context, viewerId, query, { area, dueAfter }, (job, rank) => ({
-    ...job,
     alongKm: area.alongKm(rank),
     againstTravel: area.isAgainstTravel(roundedVector(job.pickup), roundedVector(job.dropoff)),
+    ...job,
   }));
 }
