@@ -16,6 +16,7 @@ export const requestLocationAccess = (): Promise<LocationAccess> => requestPosit
 
 type Receiver = (fixes: Fix[], spacingMs?: number) => Promise<void>;
 let receiver: Receiver | undefined;
+let latest: Fix | undefined;
 let stop: (() => void) | undefined;
 
 export function receiveFixes(receive: Receiver): void {
@@ -33,7 +34,6 @@ const reportNow = (fix: Fix) => receiver?.([{ ...fix, recordedAt: new Date().toI
 /** A repeat starts afresh, since a watcher that was refused once stays silent. */
 export async function startFixes(): Promise<void> {
   stop?.();
-  let latest: Fix | undefined;
   const stopWatching = watchFixes((fix) => reportNow((latest = fix)));
   // A browser reports only changes, so while it is allowed to, silence means the same place.
   const heartbeat = setInterval(async () => {
@@ -48,5 +48,5 @@ export async function startFixes(): Promise<void> {
 
 export async function stopFixes(): Promise<void> {
   stop?.();
-  stop = undefined;
+  stop = latest = undefined;
 }

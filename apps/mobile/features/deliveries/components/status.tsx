@@ -57,7 +57,7 @@ export function Status({ delivery, progress }: { delivery: DeliveryDetail; progr
         <StateChip state={delivery.state} />
       </View>
       {isOutOfReach ? (
-        <Tag icon="cloud-off-outline" label="Your way is saved, and is sent once you have signal" />
+        <Tag icon="cloud-off-outline" label="Your trail is saved, to be sent later" />
       ) : (
         progress && <Arrival progress={progress} />
       )}
