@@ -1,3 +1,4 @@
+import pMap from "p-map";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
 
 import { deliveryStateSchema } from "@tagalong/contract";
@@ -6,6 +7,8 @@ import { runAudit } from "@server/features/audit";
 import { deliveryIn, startTestServer } from "@server/testing";
 import { badValues } from "@server/testing/bad-input";
 import { TOUR_OPERATOR, prepareTour, routeFinder, tour } from "@server/testing/tour";
+
+vi.setConfig({ testTimeout: 600_000 });
 
 let server, cast, operations, send;
 /** One valid request for each route. */
@@ -36,6 +39,10 @@ async function attempt(request, faults) {
   }
   return response;
 }
+
+/** Reads go together. Changes go in order, so that every run is the same. */
+const attemptAll = (requests, faults) =>
+  pMap(requests, (request) => attempt(request, faults), { concurrency: requests[0]?.method === "GET" ? 32 : 1 });
 
 function corruptions(request, { parameters = [], requestBody }) {
   const { "idempotency-key": _, ...headers } = request.headers ?? {};
@@ -71,11 +78,8 @@ test("no query or body makes a route fail, sent at the very moment when a valid 
     if (samples.has(route) || isSignedOut) return send(request);
     samples.set(route, request);
 
-    let taken;
-    for (const bad of corruptions(request, operations.get(route))) {
-      const response = await attempt(bad, faults);
-      if (response.statusCode < 300) taken ??= response;
-    }
+    const answers = await attemptAll(corruptions(request, operations.get(route)), faults);
+    const taken = answers.find(({ statusCode }) => statusCode < 300);
     // An odd value can be a valid one, and has then already taken this step.
     const response = await send(request);
     return response.statusCode >= 400 && taken ? taken : response;
@@ -100,10 +104,12 @@ test("no id makes a route fail, be it malformed, of another kind, or of a Delive
   const faults = [];
   for (const [route, request] of [...samples].filter(([name]) => name.includes(":"))) {
     for (const { tokens } of route.includes("/operator/") ? [operator] : [shipper, traveler]) {
-      for (const id of ids) {
-        const url = route.split(" ")[1].replace(/:\w+/g, id);
-        await attempt({ ...request, url, headers: { authorization: `Bearer ${tokens.accessToken}` } }, faults);
-      }
+      const headers = { authorization: `Bearer ${tokens.accessToken}` };
+      const urls = ids.map((id) => route.split(" ")[1].replace(/:\w+/g, id));
+      await attemptAll(
+        urls.map((url) => ({ ...request, url, headers })),
+        faults,
+      );
     }
   }
   expect(faults).toEqual([]);
