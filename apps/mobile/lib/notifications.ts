@@ -27,8 +27,10 @@ const openChannel = async () =>
   });
 
 export async function alertPermission(): Promise<AlertPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  return granted ? "granted" : canAskAgain ? "undetermined" : "blocked";
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === "granted") return "granted";
+  // Android can hold the permission while the app's notifications are switched off.
+  return canAskAgain && !granted ? "undetermined" : "blocked";
 }
 
 /** The system's prompt, or its settings once it will not ask again. */

@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 import { zodResolver } from "@hookform/resolvers/zod";
 import * as z from "zod";
 
-import { formatCents, payoutInput, typedCents } from "@tagalong/contract";
+import { formatCents, messages, payoutInput, typedCents } from "@tagalong/contract";
 
 import { ActionBar } from "@/components/screens";
 import { FormError, IconLine, Pill, Sheet, Tag, TextField } from "@/components/ui";
@@ -41,18 +41,18 @@ export function PayoutSheet({ availableCents, methodLabel, onClose }: PayoutShee
     const amount = formatCents(amountCents);
     const question = { title: `Pay out ${amount}?`, message: `It goes to ${methodLabel}.`, confirmLabel: "Pay out" };
     if (payout.isPending || !(await confirm(question))) return;
-    payout.mutate(amountCents, {
-      onSuccess({ status }) {
-        if (status === "failed") toast.error("The payout failed. Your balance is unchanged.");
-        else toast.info(status === "paid" ? `${amount} paid to ${methodLabel}` : `${amount} is on its way`);
-        onClose();
-      },
-      onError(error) {
-        if (!hasCode(error, "offline")) return showServerError(form, error);
-        form.setError("root", { message: `${error.message}. Ask for the same amount again: it is paid only once.` });
-      },
-    });
+    try {
+      const { status } = await payout.mutateAsync(amountCents);
+      if (status === "failed") toast.error("The payout failed. Your balance is unchanged.");
+      else toast.info(status === "paid" ? `${amount} paid to ${methodLabel}` : `${amount} is on its way`);
+      onClose();
+    } catch (error) {
+      if (!hasCode(error, "offline")) return showServerError(form, error);
+      form.setError("root", { message: `${messages.offline}. Ask for the same amount again: it is paid only once.` });
+    }
   });
+  // From before the question, so that a double tap on its button cannot land on the backdrop and hide the outcome.
+  const { isSubmitting } = form.formState;
 
   const footer = (
     <ActionBar>
@@ -60,7 +60,7 @@ export function PayoutSheet({ availableCents, methodLabel, onClose }: PayoutShee
     </ActionBar>
   );
   return (
-    <Sheet visible title="Request payout" onDismiss={() => payout.isPending || onClose()} footer={footer}>
+    <Sheet visible title="Request payout" onDismiss={() => isSubmitting || onClose()} footer={footer}>
       <Tag tone="warning" label="Test mode" />
       <TextField
         control={form.control}

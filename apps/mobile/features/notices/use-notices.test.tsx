@@ -1,0 +1,180 @@
+import { Platform } from "react-native";
+import Toast from "react-native-toast-message";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { QueryClientProvider, focusManager } from "@tanstack/react-query";
+import { act, renderHook } from "@testing-library/react-native";
+import { AxiosError } from "axios";
+
+import { MINUTE, SECOND } from "@tagalong/contract";
+
+import { http } from "@/lib/api/axios";
+import { rootNavigator } from "@/lib/navigation";
+import { queryClient } from "@/lib/react-query";
+import { endSession, startSession } from "@/lib/session";
+import { centre } from "@/testing/notification-centre";
+
+import { useNotices } from "./use-notices";
+
+function mockCentre() {
+  return { __esModule: true, default: jest.requireActual("@/testing/notification-centre").centre };
+}
+jest.mock("expo-notifications/build/NotificationsEmitterModule", () => mockCentre());
+jest.mock("expo-notifications/build/NotificationsHandlerModule", () => mockCentre());
+jest.mock("expo-notifications/build/NotificationPermissionsModule", () => mockCentre());
+jest.mock("expo-notifications/build/NotificationScheduler", () => mockCentre());
+jest.mock("expo-notifications/build/NotificationPresenterModule", () => mockCentre());
+jest.mock("expo-notifications/build/NotificationChannelManager", () => mockCentre());
+jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => mockCentre());
+jest.mock("expo-notifications/build/TopicSubscriptionModule", () => mockCentre());
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+jest.mock("expo-notifications/build/PushTokenManager", () => mockCentre());
+jest.mock("expo-notifications/build/ServerRegistrationModule", () => mockCentre());
+jest.mock("expo-secure-store/build/ExpoSecureStore", () => jest.requireActual("@/testing/keychain").keychain);
+jest.mock("expo-network", () => ({ getNetworkStateAsync: async () => ({ isConnected: true }) }));
+jest.mock("@/lib/navigation", () => ({ rootNavigator: { navigate: jest.fn(), getCurrentRoute: jest.fn() } }));
+// Their indexes would bring in every screen.
+jest.mock("@/features/auth", () => jest.requireActual("@/features/auth/api/get-me"));
+jest.mock("@/features/reviews", () => jest.requireActual("@/features/reviews/api/keys"));
+
+let waiting;
+let requests;
+let beforeReply;
+const inApp = jest.spyOn(Toast, "show");
+
+http.defaults.adapter = async (config) => {
+  const { url, data } = config;
+  requests.push(url);
+  const items = url === "/notices" ? waiting.slice(0, 50) : [];
+  if ((await beforeReply(url)) === "lost") throw new AxiosError("Network Error", "ERR_NETWORK", config);
+  if (url === "/notices/seen") waiting = waiting.filter(({ id }) => !JSON.parse(data).ids.includes(id));
+  return { status: 200, data: { items } };
+};
+
+let noticeCount = 0;
+const arrive = (kind, targetId, title = "News") =>
+  waiting.push({ id: `notice-${noticeCount++}`, kind, targetId, title, body: "Words" });
+const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const titles = () => centre.shown.map(({ request }) => request.content.title);
+const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+
+async function startApp(user = {}) {
+  await startSession({ accessToken: "a", refreshToken: "r", user: { id: "ann", noticesEnabled: true, ...user } });
+  const app = renderHook(useNotices, { wrapper });
+  await pass(SECOND);
+  return app;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await endSession();
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+  rootNavigator.getCurrentRoute.mockReturnValue({ name: "Home" });
+  focusManager.setFocused(true);
+  centre.reset();
+  [waiting, requests, beforeReply] = [[], [], () => undefined];
+});
+
+test.each([
+  [true, "/notices"],
+  [false, "/me/unread"],
+])("with notices on: %s, an idle minute costs four requests in front and none behind", async (noticesEnabled, path) => {
+  await startApp({ noticesEnabled });
+  requests = [];
+  await pass(MINUTE);
+  expect(requests).toEqual(Array(4).fill(path));
+  focusManager.setFocused(false);
+  await pass(10 * MINUTE);
+  expect(requests).toHaveLength(4);
+});
+
+test.each([
+  ["delivery", ["DeliveryDetail", { id: "target" }]],
+  ["message", ["Chat", { deliveryId: "target" }]],
+  ["review", ["PublicProfile", { id: "target" }]],
+  ["route", ["RouteSearch", { savedRouteId: "target" }]],
+  ["wallet", ["Wallet", { role: "traveler" }]],
+  ["account", ["Tabs", { screen: "Profile" }, { pop: true }]],
+])("a tap on a %s notice opens its screen", async (kind, screen) => {
+  arrive(kind, "target");
+  await startApp();
+  await centre.tap(centre.shown[0]);
+  expect(rootNavigator.navigate.mock.calls).toEqual([screen]);
+});
+
+test("the tap that starts the app opens its screen once, and only for its own account", async () => {
+  arrive("message", "parcel");
+  (await startApp()).unmount();
+  const [notification] = centre.shown;
+  await centre.tap(notification);
+  (await startApp()).unmount();
+  (await startApp()).unmount();
+  await centre.tap(notification);
+  await startApp({ id: "bob" });
+  expect(rootNavigator.navigate.mock.calls).toEqual([["Chat", { deliveryId: "parcel" }]]);
+});
+
+test("the chat on screen gives no notice, though the unread counts are read again", async () => {
+  await startApp();
+  rootNavigator.getCurrentRoute.mockReturnValue({ name: "Chat", params: { deliveryId: "open" } });
+  arrive("message", "open", "On screen");
+  arrive("message", "other", "Elsewhere");
+  requests = [];
+  await pass(15 * SECOND);
+  expect(titles()).toEqual(["Elsewhere"]);
+  expect(requests).toContain("/me/unread");
+});
+
+test("a backlog of several pages is one notification", async () => {
+  for (let count = 0; count < 120; count++) arrive("delivery", `parcel-${count % 7}`);
+  await startApp();
+  await pass(MINUTE);
+  expect(titles()).toEqual(["7 updates"]);
+  expect(waiting).toEqual([]);
+});
+
+test("a notice shows once, however long the server takes to hear that it was seen", async () => {
+  arrive("wallet", null);
+  beforeReply = (url) => url === "/notices/seen" && "lost";
+  await startApp();
+  await pass(MINUTE);
+  beforeReply = () => undefined;
+  await pass(MINUTE);
+  expect(titles()).toEqual(["News"]);
+  expect(waiting).toEqual([]);
+});
+
+test("a sign-out clears what is shown, and drops what is on its way", async () => {
+  arrive("wallet", null);
+  const app = await startApp();
+  expect(titles()).toHaveLength(1);
+  arrive("message", "parcel");
+  beforeReply = (url) => {
+    if (url !== "/notices/seen") return;
+    app.unmount();
+    return endSession();
+  };
+  await pass(MINUTE);
+  expect(waiting).toEqual([]);
+  expect(titles()).toEqual([]);
+  expect(inApp).not.toHaveBeenCalled();
+});
+
+test("permission is asked for at the first notice and only then; without it, notices show in the app", async () => {
+  Object.assign(centre, { status: "undetermined", answer: "undetermined" });
+  await startApp();
+  expect(centre.prompts).toBe(0);
+  for (const title of ["First", "Second"]) {
+    arrive("delivery", "parcel", title);
+    await pass(15 * SECOND);
+  }
+  expect(centre.prompts).toBe(1);
+  expect(inApp.mock.calls.map(([{ text1 }]) => text1)).toEqual(["First", "Second"]);
+  expect(requests).not.toContain("/me/device");
+});
+
+test("the device is registered on iOS alone", async () => {
+  await startApp();
+  expect(requests.includes("/me/device")).toBe(Platform.OS === "ios");
+});
