@@ -91,6 +91,19 @@ test("a failed message outlives a restart and arrives once, and typed text is ke
   await see(page, "Message can have at most 1000 characters");
 });
 
+test("a chat that was opened can be read after a restart with the server out of reach", async () => {
+  const { id, params, shipper, traveler } = await deliveryIn(app.server, "accepted");
+  await say(traveler, params, "The gate code is 12");
+  const page = await app.open(shipper, `deliveries/${id}/chat`);
+  await page.waitForFunction(() => localStorage.getItem("query-cache")?.includes("The gate code is 12"));
+  await page.route(
+    ({ pathname }) => !pathname.startsWith("/app"),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await bubbles(page, "The gate code is 12").waitFor();
+});
+
 test("a new Traveler starts a new chat", async () => {
   const { id, params, shipper, traveler } = await deliveryIn(app.server, "accepted");
   await say(traveler, params, "My tyre is flat");

@@ -37,9 +37,7 @@ test("signing out warns of a trip under way, and leaves nothing of the account o
   const { id, traveler, delivery } = await deliveryIn(app.server, "in_transit");
   const page = await app.open(traveler, `deliveries/${id}/chat`, { position: delivery.dropoff });
   await type(page, "Message", "Unsent words");
-  await expect
-    .poll(() => stored(page), { timeout: 30_000 })
-    .toMatch(/^(?=.*Unsent words)(?=.*Box of books)(?=.*tracking\/)/);
+  await expect.poll(() => stored(page)).toMatch(/^(?=.*Unsent words)(?=.*Box of books)(?=.*tracking\/)/);
   await tap(page, "Back");
   await page.getByRole("tab", { name: "Profile" }).click();
   await tap(page, "Settings");

@@ -9,9 +9,7 @@ import { fillHandover } from "./support/carrying";
 
 const app = setUpApp();
 const wordsIn = (page, name) =>
-  expect.poll(async () => (await page.getByRole("region", { name }).innerText()).replace(/\s+/g, " "), {
-    timeout: 30_000,
-  });
+  expect.poll(async () => (await page.getByRole("region", { name }).innerText()).replace(/\s+/g, " "));
 
 async function showReceipt(page, name) {
   await page.getByRole("region", { name: "Receipt" }).scrollIntoViewIfNeeded();

@@ -53,6 +53,7 @@ export function Composer({ deliveryId, onSend }: { deliveryId: string; onSend: (
               {
                 backgroundColor: colors.surfaceVariant,
                 color: colors.onSurface,
+                outlineColor: colors.primary,
                 fontFamily: fonts.bodyLarge.fontFamily,
               },
               { height: draft ? height : ONE_LINE },

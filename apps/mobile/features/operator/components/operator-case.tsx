@@ -23,7 +23,8 @@ export function OperatorCase({ route: { params } }: ScreenProps<"OperatorCase">)
             onRefresh={query.refetch}
           >
             <IconLine icon="map-marker-path">
-              {lastPing ? `Last position: ${formatDateTime(lastPing.recordedAt)}` : "No position was recorded."}
+              {lastPing ? `Last position: ${formatDateTime(lastPing.recordedAt)}` : "No position was recorded"}
+              {trail.length > 1 ? ". The line is the way taken." : ". The line is only the planned road."}
             </IconLine>
             <DisputeCard delivery={delivery} />
             <PersonRow person={shipper} caption="Shipper" />
