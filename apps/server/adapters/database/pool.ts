@@ -8,3 +8,6 @@ type Query = (
 /** Kysely's client type also covers cursors, which nothing here uses. */
 export const poolClient = (query: Query, release: () => void): PostgresPoolClient =>
   ({ query, release }) as unknown as PostgresPoolClient;
+
+/** The defaults suit spinning disks and long queries: they scan whole tables to find a few rows, and compile first. */
+export const plannerSettings = { random_page_cost: "1.1", jit: "off" };

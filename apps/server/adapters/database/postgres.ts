@@ -5,7 +5,7 @@ import { SECOND } from "@tagalong/contract";
 
 import { ApiError, SetupError } from "@server/lib/errors";
 
-import { poolClient } from "./pool";
+import { plannerSettings, poolClient } from "./pool";
 
 const MAX_CONNECTIONS = 20;
 const MAX_PREPARED_STATEMENTS = 600;
@@ -30,6 +30,12 @@ export async function openPostgresPool(connectionString: string): Promise<Postgr
     types,
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: 10 * SECOND,
+    onConnect: (client) =>
+      client.query(
+        Object.entries(plannerSettings)
+          .map(([name, value]) => `set ${name} = ${value}`)
+          .join(";"),
+      ),
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
   });

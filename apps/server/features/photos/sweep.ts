@@ -6,11 +6,11 @@ import type { Context, DueTask } from "@server/context";
 
 import { storeKeys } from "./photos";
 
+// Counted, because for `exists` the planner scans every Delivery in the hope of an early match.
 const isShown = sql<boolean>`(
-  exists (select from users where photo_id = photos.id)
-  or exists (select from deliveries where photo_ids @> array[photos.id])
-  or exists (select from deliveries where pickup_photo_id = photos.id)
-  or exists (select from deliveries where dropoff_photo_id = photos.id))`;
+  (select count(*) from users where photo_id = photos.id)
+  + (select count(*) from deliveries
+    where photo_ids @> array[photos.id] or pickup_photo_id = photos.id or dropoff_photo_id = photos.id) > 0)`;
 
 /** Removes photos that nothing shows. */
 export async function sweepPhotos({ db, clock, photoStore }: Context): Promise<number> {
