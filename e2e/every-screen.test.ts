@@ -7,7 +7,7 @@ import { createReview } from "@tagalong/contract";
 
 import { deliveryIn } from "@server/testing";
 
-import { paths } from "../apps/mobile/lib/navigation";
+import { paths } from "../apps/mobile/lib/paths";
 import { accessibilityFaults, screenshot, setUpApp, tap } from "./support";
 
 const app = setUpApp({ settings: { OPERATORS: "operator@example.com" } });

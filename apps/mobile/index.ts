@@ -5,7 +5,7 @@ import { registerRootComponent } from "expo";
 import { Root } from "@/app/root";
 
 import "@/app/background";
-import "@/lib/animated";
+import "@/lib/web-gaps";
 import "@/lib/offline-start";
 
 registerRootComponent(Root);

@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { ProfileSetup, SignIn } from "@/features/auth";
-import { type EntryParams, entryPaths, paths } from "@/lib/navigation";
+import type { EntryParams } from "@/lib/navigation";
+import { entryPaths, paths } from "@/lib/paths";
 
 import { Container, stackOptions } from "./container";
 

@@ -6,7 +6,8 @@ import { getStateFromPath } from "@react-navigation/native";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 
 import { takeLaunchPath } from "@/lib/launch";
-import { type StackParams, paths, rootNavigator } from "@/lib/navigation";
+import { type StackParams, rootNavigator } from "@/lib/navigation";
+import { paths } from "@/lib/paths";
 import { persistenceFor } from "@/lib/query-persistence";
 import { queryClient } from "@/lib/react-query";
 

@@ -1,9 +1,4 @@
-import {
-  type LinkingOptions,
-  type NavigatorScreenParams,
-  type RouteProp,
-  createNavigationContainerRef,
-} from "@react-navigation/native";
+import { type NavigatorScreenParams, type RouteProp, createNavigationContainerRef } from "@react-navigation/native";
 
 import type { DeliveryGroup, Role } from "@tagalong/contract";
 
@@ -54,33 +49,3 @@ declare global {
 
 /** The signed-in navigator, for what runs outside any screen. */
 export const rootNavigator = createNavigationContainerRef<StackParams>();
-
-export const entryPaths = { SignIn: "sign-in", ProfileSetup: "profile-setup" };
-
-export const paths: NonNullable<LinkingOptions<StackParams>["config"]> = {
-  path: "app",
-  // A link opened cold gets the tabs beneath it, so that Back leads somewhere.
-  initialRouteName: "Tabs",
-  screens: {
-    Tabs: {
-      screens: { Home: "home", MyJobs: "my-jobs", Community: "community", WalletTab: "wallet", Profile: "profile" },
-    },
-    EditProfile: "profile/edit",
-    NewRequest: "requests/new",
-    DeliveryDetail: "deliveries/:id",
-    JobDetail: "jobs/:id",
-    RouteSearch: "route-search",
-    SavedRoutes: "routes",
-    Chat: "deliveries/:deliveryId/chat",
-    Review: "deliveries/:deliveryId/review",
-    PublicProfile: "users/:id",
-    Reply: "reviews/:reviewId/reply",
-    Report: "report/:kind/:id",
-    Sanction: "operator/sanction/:kind/:id",
-    FindPeople: "people",
-    Wallet: "profile/wallet",
-    Settings: "settings",
-    OperatorDesk: "operator",
-    OperatorCase: "operator/cases/:id",
-  },
-};

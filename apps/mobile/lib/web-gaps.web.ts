@@ -1,4 +1,4 @@
-import { Animated } from "react-native";
+import { Animated, BackHandler } from "react-native";
 
 // Paper and the toasts ask for the native driver, which a browser does not have.
 const { timing, spring } = Animated;
@@ -7,3 +7,6 @@ const inScript: Pick<typeof Animated, "timing" | "spring"> = {
   spring: (value, config) => spring(value, { ...config, useNativeDriver: false }),
 };
 Object.assign(Animated, inScript);
+
+// The action sheet and Paper's menus listen for Android's Back, which a browser never sends.
+BackHandler.addEventListener = () => ({ remove() {} });

@@ -1,0 +1,2 @@
+// Only the web twin has gaps to fill.
+export {};
