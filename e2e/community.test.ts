@@ -88,6 +88,7 @@ test("an operator hides a reported review and restores it, then suspends its aut
 
   await desk.goto(`report/user/${shipper.id}`);
   await tap(desk, "Suspend as an operator");
+  await see(desk, "Sample Shipper");
   await type(desk, "Reason", "Repeated advertising");
   await tap(desk, "Suspend");
   await desk.waitForURL("**/app/home*");

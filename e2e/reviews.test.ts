@@ -84,7 +84,7 @@ test("the reviewed person filters their reviews and replies once, on a small pho
   await sent.traveler.call(createReview, { params: sent.params, body: { stars: 5, comment: "Well packed." } });
 
   const page = await app.open(traveler, "profile", { viewport: { width: 320, height: 640 } });
-  await see(page, "on time, of 2 carried");
+  await see(page, "carried on time");
   await inspect(page, "my-profile");
   await tap(page, "My reviews");
   await tap(page, "Filter");

@@ -13,6 +13,7 @@ import { showServerError } from "@/lib/forms";
 
 import { useImposeSanction } from "../api/impose-sanction";
 import { TARGET_WORDS } from "../words";
+import { TargetPreview } from "./target-preview";
 import { type TargetProps, withTarget } from "./with-target";
 
 function SanctionForm({ target, id }: TargetProps) {
@@ -38,6 +39,7 @@ function SanctionForm({ target, id }: TargetProps) {
         </ActionBar>
       }
     >
+      <TargetPreview target={target} id={id} />
       <Notice tone="warning">{effect}</Notice>
       <CountedField
         control={form.control}

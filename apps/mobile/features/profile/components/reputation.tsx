@@ -33,16 +33,13 @@ function RoleRating({ role, rating }: { role: Role; rating: Profile["asTraveler"
 function Figures({ profile: { ratingCount, completedCount, carriedCount, onTimeCount } }: { profile: Profile }) {
   return (
     <View style={styles.row}>
-      {ratingCount === 0 && <Figure value="New" label="no reviews yet" />}
-      <Figure
-        value={completedCount.toLocaleString("en-US")}
-        label={completedCount === 1 ? "delivery completed" : "deliveries completed"}
-      />
+      {ratingCount === 0 && <Figure value="New" label="not yet rated" />}
+      <Figure value={completedCount.toLocaleString("en-US")} label="completed" />
       {carriedCount > 0 && (
         <Figure
           // Rounded down, so that 100% means every one.
           value={`${Math.floor((100 * onTimeCount) / carriedCount)}%`}
-          label={`on time, of ${carriedCount.toLocaleString("en-US")} carried`}
+          label="carried on time"
         />
       )}
     </View>

@@ -63,9 +63,9 @@ function ReplyBlock({ review }: { review: Review }) {
   );
 }
 
-function NextStep({ review: { id, deliveryId, actions, editMsLeft } }: { review: Review }) {
+function NextStep({ review: { id, deliveryId, actions, editMsLeft = 0 } }: { review: Review }) {
   const navigation = useNavigation();
-  if (editMsLeft) {
+  if (actions.includes("edit")) {
     return (
       <View style={styles.step}>
         <QuietText variant="bodySmall" style={styles.grow}>

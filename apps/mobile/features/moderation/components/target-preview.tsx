@@ -1,0 +1,25 @@
+import { QueryView } from "@/components/screens";
+import { Bone, Card, PersonRow } from "@/components/ui";
+import { useProfile } from "@/features/profile";
+import { ReviewCard, useReview } from "@/features/reviews";
+
+import type { TargetProps } from "./with-target";
+
+const UserPreview = ({ id }: { id: string }) => (
+  <QueryView query={useProfile(id)} skeleton={<Bone height={76} />}>
+    {(profile) => (
+      <Card>
+        <PersonRow person={profile} />
+      </Card>
+    )}
+  </QueryView>
+);
+
+const ReviewPreview = ({ id }: { id: string }) => (
+  <QueryView query={useReview(id)} skeleton={<Bone height={140} />}>
+    {(review) => <ReviewCard review={{ ...review, actions: [] }} namesSubject />}
+  </QueryView>
+);
+
+export const TargetPreview = ({ target, id }: TargetProps) =>
+  target === "user" ? <UserPreview id={id} /> : <ReviewPreview id={id} />;
