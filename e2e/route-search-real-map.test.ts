@@ -3,7 +3,6 @@ import { describe, expect, test } from "vitest";
 import { decodeLine, findRoute, greatCircleKm, searchPlaces } from "@tagalong/contract";
 
 import { shifted, signUpTraveler } from "@server/testing";
-
 import { realMapFile } from "@tooling/real-maps";
 
 import { screenshot, see, setUpApp, tap } from "./support";

@@ -23,8 +23,8 @@ const start = { ...inTown(-1, -5), label: "West end" };
 const end = { ...inTown(-1, 2), label: "East end" };
 const fromNow = (milliseconds) => after(app.server.clock.now(), milliseconds).toISOString();
 
-async function openRiverside(options?) {
-  const traveler = await signUpTraveler(app.server);
+async function openRiverside(options?, user?) {
+  const traveler = user ?? (await signUpTraveler(app.server));
   const { polyline } = await traveler.call(findRoute, { body: { start, end } });
   const body = { name: "Riverside", start, end, polyline, maxDetourKm: 2 };
   const { id } = await traveler.call(saveTravelerRoute, { body });
@@ -34,12 +34,18 @@ async function openRiverside(options?) {
 
 const tick = (page, title) => page.getByRole("checkbox", { name: `Add to trip: ${title}` }).click();
 const showWholeList = (page) => tap(page, "Show more of the list");
-const pinNames = (page) => page.getByRole("button", { name: /^Job \d+: / }).evaluateAll((pins) => pins.map((pin) => pin.ariaLabel).sort());
-const extraKm = async (page, title) => parseFloat(await cardOf(page, title).getByText(/^\+[\d.]+ km$/).innerText());
+const pinNames = (page) =>
+  page.getByRole("button", { name: /^Job \d+: / }).evaluateAll((pins) => pins.map((pin) => pin.ariaLabel).sort());
+const extraKm = async (page, title) =>
+  parseFloat(
+    await cardOf(page, title)
+      .getByText(/^\+[\d.]+ km$/)
+      .innerText(),
+  );
 
 test("acceptance 6: with a 2 km detour, a job whose drop-off is 4 km off the route is not listed", async () => {
   await postJob(app, "On the way", inTown(-0.6, -1), inTown(-0.5, 1));
-  await postJob(app, "Far drop-off", inTown(-0.8, -3), inTown(3, -2));
+  await postJob(app, "Far drop-off", inTown(-0.8, -3), inTown(2.4, -2));
   const { page } = await openRiverside();
   await see(page, "1 job on your way");
   await expect.poll(() => pinNames(page)).toEqual(["Job 1: On the way"]);
@@ -52,7 +58,7 @@ test("acceptance 6: with a 2 km detour, a job whose drop-off is 4 km off the rou
 
 test("each card shows its true cost by road, and marks a missed window and the wrong direction", async () => {
   await postJob(app, "Same bank", inTown(-0.2, -4), inTown(-0.2, -3));
-  await postJob(app, "Across the river", inTown(-1.9, -3.5), inTown(-1.9, -2.5));
+  await postJob(app, "Across the river", inTown(-2.9, -3.2), inTown(-2.7, -2.4));
   await postJob(app, "Backwards", inTown(-0.7, 0.5), inTown(-0.7, -2));
   const rushed = { readyAt: fromNow(-HOUR), deliverBy: fromNow(5 * MINUTE) };
   await postJob(app, "Rushed", inTown(-0.5, 1.2), inTown(0.5, 2), rushed);
@@ -88,6 +94,7 @@ test("several jobs make one trip, and accepting says which were won", async () =
   await postJob(app, "Spare keys", inTown(0.4, -0.5), inTown(-0.5, 1.8), { feeCents: 900, sizeClass: "S" });
   const { page, traveler } = await openRiverside();
   await see(page, /^\+\d+ min$/);
+  expect(await page.getByText("No street map here").count()).toBe(0);
   await screenshot(page, "route-search");
   expect(await accessibilityFaults(page)).toEqual([]);
 
@@ -150,9 +157,34 @@ test("a trip that cannot be made gives the reason, and the way out", async () =>
   await page.getByRole("alert").getByText("Rushed").waitFor();
   expect(await page.getByRole("button", { name: "Accept 2 jobs" }).isDisabled()).toBe(true);
   await screenshot(page, "route-search-impossible");
+  await tap(page, "Back");
+  await see(page, "Won't fit");
+  await tap(page, "Review trip");
   await tap(page, "Leave out that job");
   await see(page, "Pick up Desk lamp");
   expect(await page.getByRole("button", { name: "Accept 1 job" }).isEnabled()).toBe(true);
+});
+
+test("a trip takes five jobs at most, and accepting first asks for a payout method", async () => {
+  for (let index = 1; index <= 6; index++) {
+    await postJob(app, `Parcel ${index}`, inTown(-0.5, index * 0.6 - 4.5), inTown(-0.3, index * 0.4 - 1));
+  }
+  const traveler = await app.server.signUp({ activeRole: "traveler" });
+  const { page } = await openRiverside({ viewport: { width: 600, height: 1000 } }, traveler);
+  await see(page, "6 jobs on your way");
+  await page.getByRole("heading", { name: "6 jobs on your way" }).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 150, { steps: 8 });
+  await page.mouse.up();
+  await page.getByRole("button", { name: "Show the map" }).waitFor();
+
+  for (let index = 1; index <= 6; index++) await tick(page, `Parcel ${index}`);
+  await see(page, "A trip takes at most 5 jobs");
+  await tap(page, "Review trip");
+  await page.getByRole("img", { name: /^Stop 10: drop off/ }).waitFor();
+  await screenshot(page, "route-search-five");
+  await tap(page, "Accept 5 jobs");
+  await see(page, "Add a payout method before accepting a job");
 });
 
 test("a route is saved, counts new jobs, runs again, and is renamed and deleted", async () => {
@@ -162,6 +194,8 @@ test("a route is saved, counts new jobs, runs again, and is renamed and deleted"
   await see(page, "Choose a start and an end");
   await screenshot(page, "route-search-blank");
   await chooseEnd(page, "Start", "Central Library");
+  await chooseEnd(page, "End", "Central Library");
+  await see(page, "0.0 km · 0 min");
   await chooseEnd(page, "End", "Sampleton Station");
   await see(page, "No jobs on your way");
   await screenshot(page, "route-search-empty");
@@ -242,5 +276,5 @@ test("a start off the map says so, and offers the mapped area", async () => {
 
   await tap(page, "Go to Sampleton");
   await tap(page, /^Try .* to /);
-  await see(page, /km · \d+ min · Leaving now/);
+  await see(page, /^[\d.]+ km · \d+ min$/);
 });

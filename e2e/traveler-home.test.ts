@@ -130,4 +130,9 @@ test("a map that cannot be drawn says so, and the list still works", async () =>
   await page.unrouteAll();
   await tap(page, "Load the map again");
   await page.getByRole("button", { name: "Box of books, earn $10.40" }).waitFor();
+
+  await page.addInitScript("HTMLCanvasElement.prototype.getContext = () => null");
+  await page.reload();
+  await see(page, "WebGL is off");
+  await see(page, "Box of books");
 });

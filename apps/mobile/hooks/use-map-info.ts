@@ -3,6 +3,16 @@ import { useQuery } from "@tanstack/react-query";
 import { MINUTE, getMapInfo } from "@tagalong/contract";
 
 import { call } from "@/lib/api";
+import { stopPretending } from "@/lib/pretend-position";
 
 export const useMapInfo = () =>
-  useQuery({ queryKey: ["map"], queryFn: ({ signal }) => call(getMapInfo, { signal }), staleTime: MINUTE });
+  useQuery({
+    queryKey: ["map"],
+    async queryFn({ signal }) {
+      const info = await call(getMapInfo, { signal });
+      // A pretend position is kept across visits, but must not outlive the sample town.
+      if (!info.isSampleTown) stopPretending();
+      return info;
+    },
+    staleTime: MINUTE,
+  });

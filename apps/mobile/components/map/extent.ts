@@ -38,5 +38,8 @@ export const cornersOf = ({ south, west, north, east }: Extent): Point[] => [
   { lat: north, lng: east },
 ];
 
+export const overlap = (a: Extent, b: Extent): boolean =>
+  a.south <= b.north && a.north >= b.south && a.west <= b.east && a.east >= b.west;
+
 export const isWithin = ({ lat, lng }: Point, { south, west, north, east }: Extent): boolean =>
   lat >= south && lat <= north && lng >= west && lng <= east;

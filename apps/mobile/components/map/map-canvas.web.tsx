@@ -7,7 +7,7 @@ import type { Point } from "@tagalong/contract";
 import { useMapInfo } from "@/hooks/use-map-info";
 import { useAppTheme } from "@/lib/theme";
 
-import { isWithin } from "./extent";
+import { type Extent, overlap } from "./extent";
 import { MapFrame } from "./map-frame";
 import { MapUnavailable } from "./map-unavailable";
 import { MaplibrePin } from "./maplibre-pin";
@@ -24,7 +24,7 @@ export function MapCanvas(props: MapCanvasProps) {
   const container = useRef<HTMLDivElement>(null);
   const [scene, setScene] = useState<Scene>();
   const [failure, setFailure] = useState<string>();
-  const [center, setCenter] = useState<Point>();
+  const [view, setView] = useState<Extent>();
 
   const press = useEffectEvent((point: Point) => onPress?.(point));
   const name = useEffectEvent(() => label);
@@ -36,7 +36,7 @@ export function MapCanvas(props: MapCanvasProps) {
       .then(
         ({ openScene }) => {
           if (left || !container.current) return;
-          opened = openScene(container.current, name(), { onPress: (point) => press(point), onRest: setCenter });
+          opened = openScene(container.current, name(), { onPress: (point) => press(point), onRest: setView });
           setScene(opened);
         },
         () => setFailure("The map could not be loaded."),
@@ -62,7 +62,7 @@ export function MapCanvas(props: MapCanvasProps) {
   useEffect(() => scene?.raiseCredit(insets?.bottom ?? 0), [scene, insets?.bottom]);
   const onLayout = useCamera(props, scene !== undefined, (camera) => scene?.move(camera));
 
-  const offMap = center && info?.bounds && !isWithin(center, info.bounds);
+  const offMap = view && info?.bounds && !overlap(view, info.bounds);
   return (
     <MapFrame style={style} onLayout={onLayout}>
       <div ref={container} style={{ position: "absolute", inset: 0, zIndex: 0, color: "#191C21" }} />

@@ -5,7 +5,7 @@ import type { Point } from "@tagalong/contract";
 import "maplibre-gl/dist/maplibre-gl.css";
 
 import { areaRings } from "./area-outline";
-import { toPosition, unwrapped } from "./extent";
+import { type Extent, toPosition, unwrapped } from "./extent";
 import type { MapArea, MapLine } from "./types";
 import type { Camera } from "./use-camera";
 import type { MapPaint } from "./use-map-paint";
@@ -14,7 +14,7 @@ setWorkerUrl("/app/maplibre-gl-worker.mjs");
 
 interface SceneEvents {
   onPress: (point: Point) => void;
-  onRest: (center: Point) => void;
+  onRest: (view: Extent) => void;
 }
 
 export type Scene = ReturnType<typeof openScene>;
@@ -74,7 +74,10 @@ export function openScene(container: HTMLElement, label: string, { onPress, onRe
     addOverlayLayers(map);
   });
   map.on("click", ({ lngLat, originalEvent }) => originalEvent.target === map.getCanvas() && onPress(toPoint(lngLat)));
-  map.on("moveend", () => onRest(toPoint(map.getCenter())));
+  map.on("moveend", () => {
+    const view = map.getBounds();
+    onRest({ south: view.getSouth(), west: view.getWest(), north: view.getNorth(), east: view.getEast() });
+  });
   // A tile that fails, as it will offline, leaves bare ground under pins and lines that still work.
   map.on("error", () => undefined);
 

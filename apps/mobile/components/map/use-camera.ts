@@ -15,7 +15,6 @@ export interface Camera {
 const PIN_ROOM = 32;
 const POINT_MARGIN_KM = 0.2;
 const TOWN_MARGIN_KM = 2;
-const MIN_VISIBLE = 80;
 
 /** Calls `move` whenever the view should change. Returns the `onLayout` for the map's frame. */
 export function useCamera(
@@ -29,12 +28,14 @@ export function useCamera(
 
   const extent = fit.length > 0 ? extentOf(fit, POINT_MARGIN_KM) : center && extentOf([center], TOWN_MARGIN_KM);
   const subject = extent && (fitKey ?? JSON.stringify(extent));
-  const top = (insets?.top ?? 0) + PIN_ROOM + 16;
-  const bottom = (insets?.bottom ?? 0) + PIN_ROOM;
+  const { top = 0, bottom = 0 } = insets ?? {};
 
   const refit = useEffectEvent(() => {
-    if (!extent || Math.min(width - 2 * PIN_ROOM, height - top - bottom) < MIN_VISIBLE) return;
-    move({ extent, padding: { top, bottom, left: PIN_ROOM, right: PIN_ROOM }, animated: moved.current });
+    const room = Math.min(PIN_ROOM, width / 5, (height - top - bottom) / 5);
+    if (!extent || room < 1) return;
+    // Pins stand above their points.
+    const padding = { top: top + 1.5 * room, bottom: bottom + room, left: room, right: room };
+    move({ extent, padding, animated: moved.current });
     moved.current = true;
   });
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 
-import { MINUTE, roundedPoint } from "@tagalong/contract";
+import { MINUTE, type Point, greatCircleKm, roundedPoint } from "@tagalong/contract";
 
 import { useWhileFocused } from "@/hooks/use-while-focused";
 import { currentFix, positionPermission } from "@/lib/position";
@@ -8,17 +8,27 @@ import { usePretendPosition } from "@/lib/pretend-position";
 import { queryClient } from "@/lib/react-query";
 import { toast } from "@/lib/toast";
 
-/** Where the Traveler is, if they have allowed that. Only `ask` ever shows the system's question. */
+// A smaller move would only make the list jump about.
+const MOVE_KM = 0.3;
+
+async function positionIfAllowed(last: Point | null | undefined): Promise<Point | null> {
+  if ((await positionPermission()) !== "granted") return null;
+  const point = roundedPoint(await currentFix());
+  return last && greatCircleKm(last, point) < MOVE_KM ? last : point;
+}
+
+/**
+ * Where the Traveler is, if they have allowed that; only `ask` shows the system's question.
+ * Offline it stays where it was, and so do the jobs cached for it.
+ */
 export function useOwnPosition() {
   const pretended = usePretendPosition(({ point, driving }) => (driving ? "driving" : point));
   const queryKey = ["own-position", pretended];
-  const { data, isPending } = useQuery({
+  const { data, isPending, isPaused } = useQuery({
     queryKey,
-    queryFn: async () => ((await positionPermission()) === "granted" ? roundedPoint(await currentFix()) : null),
+    queryFn: ({ client }) => positionIfAllowed(client.getQueryData(queryKey)),
     placeholderData: keepPreviousData,
-    networkMode: "always",
     retry: false,
-    meta: { persist: false },
     ...useWhileFocused(MINUTE),
   });
   const ask = useMutation({
@@ -27,5 +37,5 @@ export function useOwnPosition() {
     onError: ({ message }) => toast.error(`${message} Search for a place instead.`),
     meta: { inlineErrors: true },
   });
-  return { point: data ?? undefined, isPending, ask };
+  return { point: data ?? undefined, isPending: isPending && !isPaused, ask };
 }

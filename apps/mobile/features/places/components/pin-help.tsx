@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import type { MapInfo, Place } from "@tagalong/contract";
 
@@ -20,7 +20,8 @@ interface PinHelpProps {
 /** Below the map: how to move the pin, or what to do when it has no address. */
 export function PinHelp({ value, pin, info, onChange, onGoToMap }: PinHelpProps) {
   const { error } = pin.lookup;
-  if (!value || !error) {
+  const offMap = value !== null && isOffMap(value, info);
+  if (!value || !(error || offMap)) {
     return (
       <View style={styles.help}>
         <IconLine icon="gesture-tap">
@@ -30,7 +31,6 @@ export function PinHelp({ value, pin, info, onChange, onGoToMap }: PinHelpProps)
     );
   }
 
-  const offMap = isOffMap(value, info);
   const failed = !isRefusal(error);
   const cause = offMap
     ? `This spot is outside ${info?.name}, the mapped area.`
@@ -38,13 +38,14 @@ export function PinHelp({ value, pin, info, onChange, onGoToMap }: PinHelpProps)
       ? "The address could not be looked up."
       : "No address is known here.";
   return (
-    <View style={styles.help}>
+    <ScrollView keyboardShouldPersistTaps="handled" style={styles.tall} contentContainerStyle={styles.help}>
       <Notice tone="warning">{cause} The pin still works.</Notice>
       <Field label="Describe this spot (optional)">
         <Input
           key={pinLabel(value)}
           aria-label="Describe this spot"
           placeholder="Street and number, or a landmark"
+          defaultValue={value.label === pinLabel(value) ? "" : value.label}
           maxLength={200}
           onChangeText={(text) => onChange({ ...value, label: text.trim() || pinLabel(value) })}
         />
@@ -54,10 +55,11 @@ export function PinHelp({ value, pin, info, onChange, onGoToMap }: PinHelpProps)
       ) : (
         failed && <Pill mode="tonal" label="Look it up again" onPress={() => pin.drop(value)} />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  tall: { flexGrow: 0, maxHeight: "60%" },
   help: { ...column, paddingHorizontal: space.page, paddingVertical: space.md, gap: space.gap },
 });

@@ -26,12 +26,12 @@ export function RouteHead({ terms, road, query, choice, onChange }: RouteHeadPro
   }
 
   const { departAt } = terms.filters;
-  const leaving = departAt ? `Leaving ${formatDateTime(departAt)}` : "Leaving now";
+  const leaving = departAt ? [`Leaving ${formatDateTime(departAt)}`] : [];
   if (choice.isReviewing) {
     return (
       <SheetHead
         title={`Earn ${formatCents(choice.earningCents)} with ${countJobs(choice.ticked.length)}`}
-        detail={leaving}
+        detail={["Quickest order of stops", ...leaving].join(" · ")}
       />
     );
   }
@@ -41,7 +41,7 @@ export function RouteHead({ terms, road, query, choice, onChange }: RouteHeadPro
   return (
     <SheetHead
       title={`${count === undefined ? "Jobs" : countJobs(count, query.hasNextPage)} on your way`}
-      detail={[...length, leaving].join(" · ")}
+      detail={[...length, ...leaving].join(" · ")}
     >
       <DetourStepper km={terms.maxDetourKm} onChange={(maxDetourKm) => onChange({ maxDetourKm })} />
     </SheetHead>

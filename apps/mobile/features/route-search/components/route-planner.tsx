@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 
 import type { RouteJob, TravelerRoute } from "@tagalong/contract";
 
@@ -50,6 +50,11 @@ export function RoutePlanner({ opened, savedRoutes }: RoutePlannerProps) {
     choice.choose(choice.chosen?.id === id ? undefined : id);
     setRest("half");
   }
+  function review(): void {
+    choice.review(true);
+    setRest("half");
+  }
+  usePreventRemove(choice.isReviewing, () => choice.review(false));
   const map = useRouteMap({ terms, polyline, jobs, choice, onChange: change, onJobPress });
 
   const saveIcon = polyline && (saved ? "bookmark-check" : "bookmark-plus-outline");
@@ -72,7 +77,7 @@ export function RoutePlanner({ opened, savedRoutes }: RoutePlannerProps) {
   return (
     <Screen
       top={!choice.isReviewing && <RouteEnds terms={terms} onChange={change} onFilters={() => setSheet("filters")} />}
-      footer={<TripBar choice={choice} />}
+      footer={<TripBar choice={choice} onReview={review} />}
     >
       <MapSheet
         map={map}

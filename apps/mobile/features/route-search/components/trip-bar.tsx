@@ -32,7 +32,7 @@ function RunningTotal({ choice: { ticked, tickedPlan, earningCents } }: { choice
 }
 
 /** The foot of Route Search once a job is ticked: review the trip, then accept it. */
-export function TripBar({ choice }: { choice: TripChoice }) {
+export function TripBar({ choice, onReview }: { choice: TripChoice; onReview: () => void }) {
   const { ticked, tickedPlan, isReviewing } = choice;
   const gate = useAcceptGate();
   const acceptance = useAcceptTrip();
@@ -64,7 +64,7 @@ export function TripBar({ choice }: { choice: TripChoice }) {
         ticked.length > 0 && (
           <ActionBar>
             <RunningTotal choice={choice} />
-            <Pill label="Review trip" onPress={() => choice.review(true)} />
+            <Pill label="Review trip" onPress={onReview} />
           </ActionBar>
         )
       )}

@@ -1,0 +1,97 @@
+import { Platform } from "react-native";
+import MapView, { Marker, Polygon, Polyline } from "react-native-maps";
+import { PaperProvider } from "react-native-paper";
+
+import { fireEvent, render, screen } from "@testing-library/react-native";
+
+import { lightTheme } from "@/lib/theme";
+
+import { MapCanvas } from "./map-canvas";
+import { MapFrame } from "./map-frame";
+
+const mockFit = jest.fn();
+const mockSettings = { hasKey: true };
+
+jest.mock("react-native-maps", () => {
+  const { Component } = jest.requireActual("react");
+  class MapView extends Component {
+    fitToCoordinates = mockFit;
+    render = () => this.props.children;
+  }
+  return { __esModule: true, default: MapView, Marker: "Marker", Polygon: "Polygon", Polyline: "Polyline" };
+});
+jest.mock("@/lib/settings", () => ({
+  get hasAndroidMapKey() {
+    return mockSettings.hasKey;
+  },
+}));
+jest.mock("@/hooks/use-map-info", () => ({ useMapInfo: () => ({}) }));
+jest.mock("@/components/ui", () => jest.requireActual("@/components/ui/pill"));
+
+const pickup = { lat: 39, lng: -98 };
+const dropoff = { lat: 39.02, lng: -97.97 };
+
+const themed = (props) => (
+  <PaperProvider theme={lightTheme} settings={{ icon: () => null }}>
+    <MapCanvas label="Map" {...props} />
+  </PaperProvider>
+);
+
+function show(props) {
+  render(themed(props));
+  fireEvent(screen.UNSAFE_getByType(MapFrame), "layout", { nativeEvent: { layout: { width: 390, height: 700 } } });
+  fireEvent(screen.UNSAFE_getByType(MapView), "mapReady");
+}
+
+beforeEach(() => {
+  mockFit.mockClear();
+  mockSettings.hasKey = true;
+});
+
+test("draws labelled pins, the line and its corridor, and reports presses and moves", () => {
+  const [onPinPress, onMove, onPress] = [jest.fn(), jest.fn(), jest.fn()];
+  show({
+    pins: [
+      { id: "job", kind: "job", point: pickup, text: "1", label: "Job 1: Lamp", onPress: onPinPress },
+      { id: "end", kind: "dropoff", point: dropoff, label: "Drop-off", onMove },
+    ],
+    lines: [{ id: "route", points: [pickup, dropoff] }],
+    area: { points: [pickup, dropoff], radiusKm: 2 },
+    onPress,
+  });
+  expect(screen.UNSAFE_getAllByType(Marker).map(({ props }) => props.draggable)).toEqual([false, true]);
+  expect(screen.UNSAFE_getByType(Polyline).props.coordinates[1]).toEqual({ latitude: 39.02, longitude: -97.97 });
+  expect(screen.UNSAFE_getByType(Polygon).props.coordinates.length).toBeGreaterThan(16);
+
+  const coordinate = { latitude: 39.5, longitude: -98.5 };
+  fireEvent.press(screen.getByLabelText("Job 1: Lamp"));
+  fireEvent(screen.getByLabelText("Drop-off"), "dragEnd", { nativeEvent: { coordinate } });
+  fireEvent.press(screen.UNSAFE_getByType(MapView), { nativeEvent: { coordinate, action: "marker-press" } });
+  fireEvent.press(screen.UNSAFE_getByType(MapView), { nativeEvent: { coordinate } });
+  expect(onPinPress).toHaveBeenCalledTimes(1);
+  expect(onMove.mock.calls).toEqual([[{ lat: 39.5, lng: -98.5 }]]);
+  expect(onPress.mock.calls).toEqual([[{ lat: 39.5, lng: -98.5 }]]);
+});
+
+test("fits its points above a sheet, and leaves the view alone until its key changes", () => {
+  const props = { fit: [pickup, dropoff], fitKey: "first", insets: { bottom: 300 } };
+  show(props);
+  const [[[southWest, northEast], { edgePadding }]] = mockFit.mock.calls;
+  expect(southWest.latitude).toBeLessThan(pickup.lat);
+  expect(northEast.longitude).toBeGreaterThan(dropoff.lng);
+  expect(screen.UNSAFE_getByType(MapView).props.mapPadding.bottom).toBe(300);
+  expect(edgePadding.bottom).toBe(Platform.OS === "android" ? 32 : 332);
+
+  screen.rerender(themed({ ...props, fit: [pickup] }));
+  expect(mockFit).toHaveBeenCalledTimes(1);
+  screen.rerender(themed({ ...props, fit: [pickup], fitKey: "second" }));
+  expect(mockFit).toHaveBeenCalledTimes(2);
+});
+
+test("with no Google Maps key, Android says why in place of the map, and iOS is unaffected", () => {
+  mockSettings.hasKey = false;
+  render(themed({}));
+  const isAndroid = Platform.OS === "android";
+  expect(screen.queryByText(/no Google Maps key/) !== null).toBe(isAndroid);
+  expect(screen.UNSAFE_queryByType(MapView) === null).toBe(isAndroid);
+});
