@@ -13,7 +13,7 @@ import {
 
 import { signUpTraveler } from "@server/testing";
 
-import { accessibilityFaults, screenshot, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
+import { inspect, screenshot, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
 import { cardOf, chooseEnd, inTown, postJob } from "./support/jobs";
 
 const app = setUpApp();
@@ -58,7 +58,7 @@ test("acceptance 6: with a 2 km detour, a job whose drop-off is 4 km off the rou
 
 test("each card shows its true cost by road, and marks a missed window and the wrong direction", async () => {
   await postJob(app, "Same bank", inTown(-0.2, -4), inTown(-0.2, -3));
-  await postJob(app, "Across the river", inTown(-2.9, -3.2), inTown(-2.7, -2.4));
+  await postJob(app, "Across the river", inTown(-1.5, -3.2), inTown(-2.8, -2.6));
   await postJob(app, "Backwards", inTown(-0.7, 0.5), inTown(-0.7, -2));
   const rushed = { readyAt: fromNow(-HOUR), deliverBy: fromNow(5 * MINUTE) };
   await postJob(app, "Rushed", inTown(-0.5, 1.2), inTown(0.5, 2), rushed);
@@ -95,8 +95,7 @@ test("several jobs make one trip, and accepting says which were won", async () =
   const { page, traveler } = await openRiverside();
   await see(page, /^\+\d+ min$/);
   expect(await page.getByText("No street map here").count()).toBe(0);
-  await screenshot(page, "route-search");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await inspect(page, "route-search");
 
   await tap(page, "Job 2: Birthday cake");
   await cardOf(page, "Birthday cake").getByRole("button", { expanded: true }).waitFor();
@@ -116,8 +115,7 @@ test("several jobs make one trip, and accepting says which were won", async () =
     "Drop off Birthday cake",
     "Drop off Desk lamp",
   ]);
-  await screenshot(page, "route-search-trip");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await inspect(page, "route-search-trip");
 
   await setOffline(page, true);
   await tap(page, "Accept 2 jobs");
@@ -212,8 +210,7 @@ test("a route is saved, counts new jobs, runs again, and is renamed and deleted"
   await app.server.runDueWork();
   await tap(page, /^Saved routes/);
   await cardOf(page, "To the train").getByText("1 new job").waitFor();
-  await screenshot(page, "saved-routes");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await inspect(page, "saved-routes");
 
   await cardOf(page, "To the train").getByText("To the train").click();
   await cardOf(page, "Box of books").waitFor();
@@ -243,7 +240,7 @@ test("when place search, geocoding and routing fail, each offers a retry and pin
   await page.getByRole("button", { name: "Search again" }).waitFor();
   await tap(page, "Use my current location");
   await see(page, "The address could not be looked up. The pin still works.");
-  await screenshot(page, "place-pin-unnamed");
+  await inspect(page, "place-pin-unnamed");
   await type(page, "Describe this spot", "Blue door");
   await tap(page, "Use this place");
   await see(page, "Blue door");

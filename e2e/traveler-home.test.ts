@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { signUpTraveler } from "@server/testing";
 
-import { accessibilityFaults, screenshot, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
+import { inspect, screenshot, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
 import { inTown, postJob } from "./support/jobs";
 
 const app = setUpApp();
@@ -20,8 +20,7 @@ test("acceptance 4: an open Delivery is visible to a Traveler 3 km away with a 5
   await see(page, "2 jobs within 5 km");
   await page.getByRole("button", { name: "Box of books, earn $10.40" }).waitFor();
   await page.getByText("OpenStreetMap").click({ trial: true });
-  await screenshot(page, "traveler-home");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await inspect(page, "traveler-home");
 
   await tap(page, "Box of books, earn $10.40");
   await see(page, "Pickup is 3.0 km away");
@@ -128,8 +127,22 @@ test("a map that cannot be drawn says so, and the list still works", async () =>
   await see(page, "Box of books");
 
   await page.unrouteAll();
-  await tap(page, "Load the map again");
+  await page.route("**/maplibre-gl-worker.mjs", (route) => route.abort());
+  await Promise.all([page.waitForEvent("requestfailed"), tap(page, "Load the map again")]);
+  await see(page, "The map could not be loaded");
+
+  await page.unrouteAll();
+  await page.route("**/map/styles/*", (route) => route.abort());
+  await Promise.all([page.waitForEvent("requestfailed"), tap(page, "Load the map again")]);
   await page.getByRole("button", { name: "Box of books, earn $10.40" }).waitFor();
+
+  await page.unrouteAll();
+  await setOffline(page, true);
+  await see(page, "No connection");
+  const tile = page.waitForResponse((response) => response.url().includes("/map/tiles/") && response.ok());
+  await setOffline(page, false);
+  await tile;
+  await see(page, "OpenStreetMap");
 
   await page.addInitScript("HTMLCanvasElement.prototype.getContext = () => null");
   await page.reload();

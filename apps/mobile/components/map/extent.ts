@@ -11,11 +11,11 @@ export interface Extent {
 const MAX_LATITUDE = 85;
 const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 
-const drawable = (lat: number): number => Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
+export const drawable = (lat: number): number => Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
 
 /** Longitudes that run on past ±180, so that a trip over the antimeridian is not drawn around the world. */
-export const unwrapped = (points: readonly Point[], aroundLng = points[0]?.lng ?? 0): Point[] =>
-  points.map(({ lat, lng }) => ({ lat, lng: lng - 360 * Math.round((lng - aroundLng) / 360) }));
+export const unwrapped = (points: readonly Point[]): Point[] =>
+  points.map(({ lat, lng }) => ({ lat, lng: lng - 360 * Math.round((lng - (points[0]?.lng ?? lng)) / 360) }));
 
 export const toPosition = ({ lat, lng }: Point): number[] => [lng, lat];
 

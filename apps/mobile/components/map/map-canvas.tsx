@@ -6,7 +6,7 @@ import type { Point } from "@tagalong/contract";
 
 import { hasAndroidMapKey } from "@/lib/settings";
 
-import { areaRings } from "./area-outline";
+import { areaOutline } from "./area-outline";
 import { cornersOf } from "./extent";
 import { MapFrame } from "./map-frame";
 import { MapUnavailable } from "./map-unavailable";
@@ -47,8 +47,8 @@ function PhoneMap(props: MapCanvasProps) {
   });
 
   const { points, radiusKm } = area ?? {};
-  const [outline, ...holes] = useMemo(
-    () => (points && radiusKm ? areaRings({ points, radiusKm }) : []).map((ring) => ring.map(toCoordinate)),
+  const outline = useMemo(
+    () => (points && radiusKm ? areaOutline({ points, radiusKm }).map(toCoordinate) : undefined),
     [points, radiusKm],
   );
 
@@ -69,9 +69,7 @@ function PhoneMap(props: MapCanvasProps) {
           nativeEvent.action !== "marker-press" && onPress?.(toPoint(nativeEvent.coordinate))
         }
       >
-        {outline && (
-          <Polygon coordinates={outline} holes={holes} fillColor={paint.area.fill} strokeColor={paint.area.edge} />
-        )}
+        {outline && <Polygon coordinates={outline} fillColor={paint.area.fill} strokeColor={paint.area.edge} />}
         {lines.map(({ id, points, tone = "route" }) => (
           <Polyline
             key={id}

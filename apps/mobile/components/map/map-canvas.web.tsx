@@ -1,20 +1,19 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
-import type { Point } from "@tagalong/contract";
-
 import { useMapInfo } from "@/hooks/use-map-info";
+import { useIsOnline } from "@/lib/network";
 import { useAppTheme } from "@/lib/theme";
 
 import { type Extent, overlap } from "./extent";
 import { MapFrame } from "./map-frame";
 import { MapUnavailable } from "./map-unavailable";
 import { MaplibrePin } from "./maplibre-pin";
-import type { Scene } from "./maplibre-scene";
 import type { MapCanvasProps } from "./types";
 import { useCamera } from "./use-camera";
 import { useMapPaint } from "./use-map-paint";
+import { useScene } from "./use-scene";
 
 export function MapCanvas(props: MapCanvasProps) {
   const { label, pins = [], lines, area, insets, onPress, style } = props;
@@ -22,36 +21,14 @@ export function MapCanvas(props: MapCanvasProps) {
   const paint = useMapPaint();
   const info = useMapInfo().data;
   const container = useRef<HTMLDivElement>(null);
-  const [scene, setScene] = useState<Scene>();
-  const [failure, setFailure] = useState<string>();
   const [view, setView] = useState<Extent>();
+  const { scene, failure, retry } = useScene(container, label, { onPress, onRest: setView });
 
-  const press = useEffectEvent((point: Point) => onPress?.(point));
-  const name = useEffectEvent(() => label);
-  useEffect(() => {
-    if (failure) return;
-    let opened: Scene | undefined;
-    let left = false;
-    import("./maplibre-scene")
-      .then(
-        ({ openScene }) => {
-          if (left || !container.current) return;
-          opened = openScene(container.current, name(), { onPress: (point) => press(point), onRest: setView });
-          setScene(opened);
-        },
-        () => setFailure("The map could not be loaded."),
-      )
-      .catch(() => setFailure("This browser cannot draw the map, as WebGL is off."));
-    return () => {
-      left = true;
-      opened?.close();
-    };
-  }, [failure]);
-
+  const isOnline = useIsOnline();
   const styleUrl = info?.styleUrls[paint.dark ? "dark" : "light"];
   useEffect(() => {
-    if (styleUrl) scene?.setStyle(styleUrl);
-  }, [scene, styleUrl]);
+    if (styleUrl) scene?.setStyle(styleUrl, isOnline);
+  }, [scene, styleUrl, isOnline]);
 
   const { points, radiusKm } = area ?? {};
   useEffect(
@@ -75,7 +52,7 @@ export function MapCanvas(props: MapCanvasProps) {
           No street map here
         </Text>
       )}
-      {failure && <MapUnavailable insets={insets} reason={failure} onRetry={() => setFailure(undefined)} />}
+      {failure && <MapUnavailable insets={insets} reason={failure} onRetry={retry} />}
     </MapFrame>
   );
 }

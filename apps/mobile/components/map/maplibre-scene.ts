@@ -4,15 +4,29 @@ import type { Point } from "@tagalong/contract";
 
 import "maplibre-gl/dist/maplibre-gl.css";
 
-import { areaRings } from "./area-outline";
+import { areaOutline } from "./area-outline";
 import { type Extent, toPosition, unwrapped } from "./extent";
 import type { MapArea, MapLine } from "./types";
 import type { Camera } from "./use-camera";
 import type { MapPaint } from "./use-map-paint";
 
-setWorkerUrl("/app/maplibre-gl-worker.mjs");
+let worker: Promise<void> | undefined;
 
-interface SceneEvents {
+/** MapLibre tries for its worker only once, so the script is in hand before a map opens. */
+export function loadWorker(): Promise<void> {
+  worker ??= fetch("/app/maplibre-gl-worker.mjs")
+    .then(async (response) => {
+      if (!response.ok) throw new Error(`The map's worker got ${response.status}`);
+      setWorkerUrl(URL.createObjectURL(await response.blob()));
+    })
+    .catch((error: unknown) => {
+      worker = undefined;
+      throw error;
+    });
+  return worker;
+}
+
+export interface SceneEvents {
   onPress: (point: Point) => void;
   onRest: (view: Extent) => void;
 }
@@ -49,7 +63,7 @@ function addOverlayLayers(map: Map): void {
 }
 
 /** MapLibre behind a few calls. This module is large, so it is fetched when a map is first shown. Throws without WebGL. */
-export function openScene(container: HTMLElement, label: string, { onPress, onRest }: SceneEvents) {
+export function openScene(container: HTMLElement, { onPress, onRest }: SceneEvents) {
   const map = new Map({
     container,
     style: { version: 8, sources: {}, layers: [] },
@@ -57,7 +71,8 @@ export function openScene(container: HTMLElement, label: string, { onPress, onRe
     dragRotate: false,
     touchPitch: false,
     maxZoom: 18,
-    locale: { "Map.Title": label },
+    // The worker has no address of its own to resolve a path against.
+    transformRequest: (url) => ({ url: new URL(url, location.origin).href }),
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
@@ -79,13 +94,36 @@ export function openScene(container: HTMLElement, label: string, { onPress, onRe
     onRest({ south: view.getSouth(), west: view.getWest(), north: view.getNorth(), east: view.getEast() });
   });
   // A tile that fails, as it will offline, leaves bare ground under pins and lines that still work.
-  map.on("error", () => undefined);
+  let hasGaps = false;
+  map.on("error", () => (hasGaps = true));
+
+  let style: string | undefined;
+  let wanted: Camera | undefined;
+  function moveIfRoom(): void {
+    if (!wanted) return;
+    const { extent, padding, animated } = wanted;
+    // A screen that is covered by another has no size; it moves when it shows again.
+    if (container.clientWidth <= padding.left + padding.right) return;
+    if (container.clientHeight <= padding.top + padding.bottom) return;
+    wanted = undefined;
+    const { west, south, east, north } = extent;
+    map.resize().fitBounds([west, south, east, north], { padding, duration: animated ? 450 : 0, linear: true });
+  }
+  map.on("resize", moveIfRoom);
 
   return {
-    setStyle: (url: string): void => void map.setStyle(url, { diff: false }),
+    /** Online, setting the same style again fills in whatever failed to load. */
+    setStyle(url: string, isOnline: boolean): void {
+      if (url === style && !(hasGaps && isOnline)) return;
+      map.setStyle(url, { diff: false });
+      style = url;
+      hasGaps = false;
+    },
+
+    setLabel: (label: string): void => map.getCanvas().setAttribute("aria-label", label),
 
     drawArea(area: MapArea | undefined, paint: MapPaint): void {
-      const coordinates = area ? areaRings(area).map((ring) => ring.map(toPosition)) : [];
+      const coordinates = area ? [areaOutline(area).map(toPosition)] : [];
       draw("area", [{ type: "Feature", properties: paint.area, geometry: { type: "Polygon", coordinates } }]);
     },
 
@@ -100,8 +138,9 @@ export function openScene(container: HTMLElement, label: string, { onPress, onRe
       );
     },
 
-    move({ extent: { west, south, east, north }, padding, animated }: Camera): void {
-      map.resize().fitBounds([west, south, east, north], { padding, duration: animated ? 450 : 0, linear: true });
+    move(camera: Camera): void {
+      wanted = camera;
+      moveIfRoom();
     },
 
     /** Keeps the map's credit clear of a sheet. */

@@ -26,7 +26,7 @@ export function useOwnPosition() {
   const queryKey = ["own-position", pretended];
   const { data, isPending, isPaused } = useQuery({
     queryKey,
-    queryFn: ({ client }) => positionIfAllowed(client.getQueryData(queryKey)),
+    queryFn: ({ client, queryKey }) => positionIfAllowed(client.getQueryData(queryKey)),
     placeholderData: keepPreviousData,
     retry: false,
     ...useWhileFocused(MINUTE),

@@ -28,9 +28,12 @@ export function RouteHead({ terms, road, query, choice, onChange }: RouteHeadPro
   const { departAt } = terms.filters;
   const leaving = departAt ? [`Leaving ${formatDateTime(departAt)}`] : [];
   if (choice.isReviewing) {
+    const jobs = countJobs(choice.ticked.length);
+    if (choice.tickedPlan.data?.status === "impossible")
+      return <SheetHead title="This trip won't work" detail={jobs} />;
     return (
       <SheetHead
-        title={`Earn ${formatCents(choice.earningCents)} with ${countJobs(choice.ticked.length)}`}
+        title={`Earn ${formatCents(choice.earningCents)} with ${jobs}`}
         detail={["Quickest order of stops", ...leaving].join(" · ")}
       />
     );
