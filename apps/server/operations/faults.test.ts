@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { randomInt } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 
@@ -115,13 +116,20 @@ const expectAuditToPass = async (settings) =>
     output: expect.stringContaining("The audit passed"),
   });
 
-test("the embedded database keeps all that it acknowledged through kill -9", { timeout }, async () => {
+test("the embedded database keeps all that it acknowledged through kill -9 and a full disk", { timeout }, async () => {
   const { settings, remove } = await createScratchData(undefined);
   const node = await startNode(settings);
   onTestFinished(() => node.process.stop("SIGKILL").then(remove));
   const load = await startLoad([node]);
   await load.carryMore();
   for (let round = 0; round < ROUNDS; round += 1) {
+    await node.killAndRestart();
+    await load.carryMore();
+  }
+  if (process.platform === "linux") {
+    // From here on, the system refuses the server's writes to its log.
+    execFileSync("prlimit", [`--pid=${node.process.pid}`, "--fsize=8192"]);
+    await eventually("the server to stop", () => node.process.output().includes("The embedded database has stopped"));
     await node.killAndRestart();
     await load.carryMore();
   }

@@ -22,17 +22,19 @@ export async function listTables(db: Database): Promise<Table[]> {
       array(${columns} order by attnum) as columns,
       array(${columns} and atttypid = 'xid8'::regtype) as stamp_columns
     from pg_class join pg_namespace on pg_namespace.oid = relnamespace
-    where relkind = 'r' and ${isOurSchema} and pg_has_role(relowner, 'usage')
+    where relkind = 'r' and ${isOurSchema}
       and not exists (select from pg_depend where objid = pg_class.oid and deptype = 'e')
     order by 1`.execute(db);
   return rows;
 }
 
 export async function readSequences(db: Database): Promise<Record<string, string>> {
-  const { rows } = await sql<{ name: string; value: string }>`
-    select format('%I.%I', schemaname, sequencename) as name, last_value::text as value
-    from pg_sequences where last_value is not null and pg_has_role(sequenceowner, 'usage')`.execute(db);
-  return Object.fromEntries(rows.map(({ name, value }) => [name, value]));
+  const { rows } = await sql<{ name: string; value: string | null }>`
+    select format('%I.%I', nspname, relname) as name, pg_sequence_last_value(pg_class.oid)::text as value
+    from pg_class join pg_namespace on pg_namespace.oid = relnamespace where relkind = 'S' and ${isOurSchema}`.execute(
+    db,
+  );
+  return Object.fromEntries(rows.flatMap(({ name, value }) => (value ? [[name, value]] : [])));
 }
 
 export async function listForeignKeys(db: Database, tables: Table[]): Promise<{ drop: string; add: string }[]> {
