@@ -5,13 +5,13 @@ import { ApiError } from "@server/lib/errors";
 
 /**
  * Whether the operator is the user or has an active Delivery with them, is a party to the review, or is waiting on a
- * report of their own about either.
+ * report of their own about either. The review is read by its id: asked with `exists`, the planner hashes every review.
  */
 export const involves = (operatorId: string, targetId: RawBuilder<unknown>): RawBuilder<boolean> => sql`(
   ${targetId} = ${operatorId}
   or exists(select from deliveries own where own.list_group = 'active'
     and (own.shipper_id, own.traveler_id) in ((${operatorId}, ${targetId}), (${targetId}, ${operatorId})))
-  or exists(select from reviews own where own.id = ${targetId} and ${operatorId} in (own.author_id, own.subject_id))
+  or (select ${operatorId} in (own.author_id, own.subject_id) from reviews own where own.id = ${targetId}) is true
   or exists(select from reports own
     where own.target_id = ${targetId} and own.reporter_id = ${operatorId} and own.closed_at is null))`;
 

@@ -25,6 +25,7 @@ create table hidden_texts (
   hidden_at timestamptz not null,
   primary key (review_id, part)
 );
+create index hidden_texts_by_age on hidden_texts (hidden_at, id);
 
 create table star_tallies (
   user_id uuid not null references users,
@@ -57,4 +58,5 @@ create table suspensions (
   suspended_at timestamptz not null,
   withdrawn boolean not null default false
 );
+create index suspensions_by_age on suspensions (suspended_at, user_id);
 `;
