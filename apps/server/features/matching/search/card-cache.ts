@@ -8,16 +8,19 @@ import { batched } from "@server/lib/batch";
 import { readCards } from "./card-rows";
 
 const MAX_CARDS = 50_000;
+// Swapping in every card that is read keeps the garbage collector busy for nothing. One in demand soon gets its turn.
+const READS_PER_SWAP = 8;
 
 export type Cards = ReadonlyMap<string, Delivery>;
 
-/** The jobs shown most recently, ready to send. Shippers are kept apart, as one's rating is on all of their jobs. */
+/** Jobs shown lately, ready to send. Shippers are kept apart, as one's rating is on all of their jobs. */
 export class CardCache {
   private readonly jobs = new LRUCache<string, Delivery>({ max: MAX_CARDS });
   private readonly shippers = new LRUCache<string, Person>({ max: MAX_CARDS });
   /** For each read under way, the jobs and Shippers that have changed since it began. */
   private readonly reads = new Set<Set<string>>();
   private readonly read = batched((idLists: string[][]) => this.readAndKeep(idLists), { maxSize: 8, maxRunning: 4 });
+  private readsWhileFull = 0;
 
   constructor(private readonly db: Database) {}
 
@@ -55,6 +58,8 @@ export class CardCache {
   }
 
   private keep(job: Delivery): void {
+    const needsRoom = this.jobs.size === MAX_CARDS && !this.jobs.has(job.id);
+    if (needsRoom && ++this.readsWhileFull % READS_PER_SWAP !== 0) return;
     if (!this.shippers.has(job.shipperId)) this.shippers.set(job.shipperId, job.shipper);
     this.keepWith(this.shippers.get(job.shipperId)!, job);
   }
