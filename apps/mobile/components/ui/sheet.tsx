@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIsFocused } from "@react-navigation/native";
 
+import { wasJustAnswered } from "@/lib/confirm";
 import { useOverlay } from "@/lib/overlay";
 import { MIN_TARGET, column, space, useAppTheme } from "@/lib/theme";
 
@@ -42,7 +43,12 @@ function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
       behavior="padding"
       style={[styles.backdrop, { backgroundColor: colors.backdrop, paddingTop: insets.top + space.lg }]}
     >
-      <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => wasJustAnswered() || onDismiss()}
+        style={StyleSheet.absoluteFill}
+      />
       <Animated.View
         ref={overlay}
         tabIndex={-1}

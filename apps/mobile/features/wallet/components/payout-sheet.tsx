@@ -51,8 +51,6 @@ export function PayoutSheet({ availableCents, methodLabel, onClose }: PayoutShee
       form.setError("root", { message: `${messages.offline}. Ask for the same amount again: it is paid only once.` });
     }
   });
-  // From before the question, so that a double tap on its button cannot land on the backdrop and hide the outcome.
-  const { isSubmitting } = form.formState;
 
   const footer = (
     <ActionBar>
@@ -60,7 +58,7 @@ export function PayoutSheet({ availableCents, methodLabel, onClose }: PayoutShee
     </ActionBar>
   );
   return (
-    <Sheet visible title="Request payout" onDismiss={() => isSubmitting || onClose()} footer={footer}>
+    <Sheet visible title="Request payout" onDismiss={() => payout.isPending || onClose()} footer={footer}>
       <Tag tone="warning" label="Test mode" />
       <TextField
         control={form.control}
