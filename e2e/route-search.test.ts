@@ -62,7 +62,13 @@ test("each card shows its true cost by road, and marks a missed window and the w
   await postJob(app, "Backwards", inTown(-0.7, 0.5), inTown(-0.7, -2));
   const rushed = { readyAt: fromNow(-HOUR), deliverBy: fromNow(5 * MINUTE) };
   await postJob(app, "Rushed", inTown(-0.5, 1.2), inTown(0.5, 2), rushed);
-  const { page } = await openRiverside({ viewport: { width: 1280, height: 1300 } });
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const beforeLoad = (page) => page.route("**/jobs/detours", (route) => released.then(() => route.continue()));
+  const { page } = await openRiverside({ viewport: { width: 960, height: 1200 }, beforeLoad });
+  await cardOf(page, "Rushed").waitFor();
+  expect(await page.getByText(/^\+\d+ min$/).count()).toBe(0);
+  release();
 
   expect(await extraKm(page, "Same bank")).toBeLessThan(3);
   expect(await extraKm(page, "Across the river")).toBeGreaterThan(5);

@@ -120,9 +120,7 @@ test("a long list loads page by page and mounts only the rows in view; offline i
 
 test("a map that cannot be drawn says so, and the list still works", async () => {
   await postJob(app, "Box of books", inTown(1, 0), inTown(2, 1));
-  const page = await app.open(await signUpTraveler(app.server), "about:blank");
-  await page.route("**/maplibre-scene-*.js", (route) => route.abort());
-  await page.goto("");
+  const page = await openHome({ beforeLoad: (page) => page.route("**/maplibre-scene-*.js", (route) => route.abort()) });
   await see(page, "The map could not be loaded");
   await see(page, "Box of books");
 

@@ -5,6 +5,9 @@ import { useAppTheme } from "@/lib/theme";
 
 import type { MapPin, PinKind } from "./types";
 
+/** More than this hide each other, and slow the map. */
+export const MAX_JOB_PINS = 80;
+
 const ICONS: Record<PinKind, string> = {
   pickup: "package-variant-closed",
   dropoff: "flag-variant",

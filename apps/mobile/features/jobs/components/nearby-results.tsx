@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { type NearbyJob, type Point, formatCents } from "@tagalong/contract";
 
-import { type MapPin, MapSheet, SheetHead, type SheetRest, cornersOf, extentOf } from "@/components/map";
+import { MAX_JOB_PINS, type MapPin, MapSheet, SheetHead, type SheetRest, cornersOf, extentOf } from "@/components/map";
 import { Pill } from "@/components/ui";
 import { column, space } from "@/lib/theme";
 
@@ -11,9 +11,6 @@ import { useNearbyJobs } from "../api/search-nearby";
 import { countJobs } from "../job-filters";
 import { changeNearbySearch, useNearbySearch } from "../nearby-search";
 import { NearbyJobCard, NearbyList } from "./nearby-list";
-
-// More pins than this hide each other, and slow the map.
-const MAX_PINS = 80;
 
 export function NearbyResults({ center, isOwnPosition }: { center: Point; isOwnPosition: boolean }) {
   const { filters, view } = useNearbySearch();
@@ -70,7 +67,7 @@ export function NearbyResults({ center, isOwnPosition }: { center: Point; isOwnP
     isOwnPosition
       ? { id: "you", kind: "traveler", point: center, label: "Your position" }
       : { id: "center", kind: "start", point: center, label: "Centre of the search" },
-    ...(jobs ?? []).slice(0, MAX_PINS).map(jobPin),
+    ...(jobs ?? []).slice(0, MAX_JOB_PINS).map(jobPin),
   ];
   if (chosen) pins.push({ id: "dropoff", kind: "dropoff", point: chosen.dropoff, label: "Its drop-off" });
 

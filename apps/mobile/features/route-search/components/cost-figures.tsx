@@ -11,7 +11,7 @@ type Cost = Pick<PlannedTrip, "extraKm" | "extraMin" | "earningPerHourCents">;
 
 const FIGURES: { caption: string; read: (cost: Cost) => string }[] = [
   { caption: "extra time", read: ({ extraMin }) => `+${formatMinutes(extraMin)}` },
-  { caption: "extra road", read: ({ extraKm }) => `${extraKm < 0 ? "−" : "+"}${formatKm(Math.abs(extraKm))}` },
+  { caption: "extra road", read: ({ extraKm }) => `+${formatKm(extraKm)}` },
   { caption: "per extra hour", read: ({ earningPerHourCents }) => formatHourly(earningPerHourCents) },
 ];
 

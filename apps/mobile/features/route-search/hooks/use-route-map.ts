@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { type RouteJob, decodeLine } from "@tagalong/contract";
 
-import { type MapCanvasProps, type MapLine, type MapPin, cornersOf, extentOf } from "@/components/map";
+import { MAX_JOB_PINS, type MapCanvasProps, type MapLine, type MapPin, cornersOf, extentOf } from "@/components/map";
 import { usePin } from "@/features/places";
 
 import type { RouteTerms } from "../terms";
@@ -16,9 +16,6 @@ interface RouteMapInput {
   onChange: (ends: Partial<RouteTerms>) => void;
   onJobPress: (job: RouteJob) => void;
 }
-
-// More pins than this hide each other, and slow the map.
-const MAX_PINS = 80;
 
 const useLine = (polyline: string | undefined) => useMemo(() => decodeLine(polyline ?? ""), [polyline]);
 
@@ -56,7 +53,7 @@ export function useRouteMap({ terms, polyline, jobs, choice, onChange, onJobPres
         const stop = { text, selected: true, onPress: () => onJobPress(job) };
         pins.push({ ...stop, id: `${job.id} pickup`, kind: "pickup", point: job.pickup, label: `Pickup ${text}` });
         pins.push({ ...stop, id: `${job.id} dropoff`, kind: "dropoff", point: job.dropoff, label: `Drop-off ${text}` });
-      } else if (index < MAX_PINS) {
+      } else if (index < MAX_JOB_PINS) {
         const label = `Job ${text}: ${job.itemTitle}`;
         pins.push({ id: job.id, kind: "job", point: job.pickup, text, label, onPress: () => onJobPress(job) });
       }
