@@ -5,7 +5,6 @@ import { acceptDelivery, getDelivery, getMe } from "@tagalong/contract";
 import { deliveryIn, shifted, signUpTraveler } from "@server/testing";
 
 import { inspect, see, seeGone, setOffline, setUpApp, tap } from "./support";
-import { loseSignal } from "./support/carrying";
 
 const app = setUpApp();
 const position = { lat: 39, lng: -98 };
@@ -50,7 +49,7 @@ test("Accept asks for a payout method, then for location, and goes ahead once it
   const newcomer = await app.server.signUp({ activeRole: "traveler" });
   const page = await app.open(newcomer, `jobs/${id}`, { permissions: [] });
   await see(page, "Earn $10.40");
-  await loseSignal(page);
+  await setOffline(page, true);
   await tap(page, "Accept");
   await see(page, "You're offline");
   await setOffline(page, false);

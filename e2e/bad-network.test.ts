@@ -6,7 +6,7 @@ import { deliveryIn, shifted } from "@server/testing";
 import { eventually } from "@tooling/eventually";
 
 import { choosePhoto, inspect, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
-import { fillHandover, linger, loseSignal, openOnTheRoad, pickUp, placesOn, trailOf, travel } from "./support/carrying";
+import { fillHandover, linger, openOnTheRoad, pickUp, placesOn, trailOf, travel } from "./support/carrying";
 import { startNetwork } from "./support/hostile-network";
 
 const app = setUpApp();
@@ -26,7 +26,7 @@ test("acceptance 7: offline for 3 minutes reads Last seen 3 min ago, and the que
   await pickUp(page);
   await trailReaches(shipper, id, 1);
 
-  await loseSignal(page);
+  await setOffline(page, true);
   const way = northOf(delivery.pickup, 12);
   await travel(app, page, way);
   await see(page, "Your trail is saved");
@@ -105,7 +105,7 @@ test("8 hours offline survive a cold start, which shows the addresses, and uploa
   await trailReaches(shipper, id, 1);
   await page.waitForFunction(() => localStorage.getItem("query-cache")?.includes('"timeline"'));
 
-  await loseSignal(page);
+  await setOffline(page, true);
   network.mode = "down";
   const queued = (8 * HOUR) / PING_INTERVAL_MS;
   await linger(app, page, queued);

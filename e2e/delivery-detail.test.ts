@@ -5,7 +5,7 @@ import { acceptDelivery, getDelivery, getReceipt, getWallet, resolveDisputeCase 
 import { deliveryIn } from "@server/testing";
 
 import { inspect, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
-import { fillHandover, loseSignal } from "./support/carrying";
+import { fillHandover } from "./support/carrying";
 
 const app = setUpApp({ settings: { OPERATORS: "operator@example.com" } });
 const position = { lat: 39, lng: -98 };
@@ -60,7 +60,7 @@ test("acceptance 9: the right code and a photo deliver, capture the charge and l
 
   await fillHandover(page, delivery.handoverCode.replace(/^(..)(..)$/, " $1 $2 "));
   await inspect(page, "handover");
-  await loseSignal(page);
+  await setOffline(page, true);
   await tap(page, "Delivered");
   await page.getByRole("dialog").getByText("You're offline").waitFor();
   await setOffline(page, false);

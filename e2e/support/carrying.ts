@@ -3,9 +3,8 @@ import type { Page } from "playwright-core";
 import { MAX_PAGE_SIZE, PING_INTERVAL_MS, type Ping, type Point, listPings } from "@tagalong/contract";
 
 import type { TestUser } from "@server/testing";
-import { eventually } from "@tooling/eventually";
 
-import { choosePhoto, moveTo, setOffline, tap, type } from "./actions";
+import { choosePhoto, moveTo, tap, type } from "./actions";
 import type { App } from "./app";
 import type { PageOptions } from "./pages";
 
@@ -81,12 +80,6 @@ export async function travel(app: App, page: Page, points: Point[]): Promise<voi
     await page.waitForFunction((lat) => (globalThis as Instrumented).watchedLatitude === lat, point.lat);
     await linger(app, page, 1);
   }
-}
-
-/** Waits for the map's worker first, whose download would fail with a console error. */
-export async function loseSignal(page: Page): Promise<void> {
-  await eventually("the map's worker", () => page.workers()[0]?.evaluate("self.worker !== undefined"));
-  await setOffline(page, true);
 }
 
 export async function pickUp(page: Page): Promise<void> {
