@@ -12,6 +12,8 @@ import { countJobs } from "../job-filters";
 import { changeNearbySearch, useNearbySearch } from "../nearby-search";
 import { NearbyJobCard, NearbyList } from "./nearby-list";
 
+const FEW_JOBS = 5;
+
 export function NearbyResults({ center, isOwnPosition }: { center: Point; isOwnPosition: boolean }) {
   const { filters, view } = useNearbySearch();
   const query = useNearbyJobs(center, filters);
@@ -71,6 +73,10 @@ export function NearbyResults({ center, isOwnPosition }: { center: Point; isOwnP
   ];
   if (chosen) pins.push({ id: "dropoff", kind: "dropoff", point: chosen.dropoff, label: "Its drop-off" });
 
+  // Many jobs are framed by themselves, so that their pins spread out; a few show within the whole radius.
+  const isCrowded = (jobs?.length ?? 0) > FEW_JOBS;
+  const overview = isCrowded ? pins.map(({ point }) => point) : cornersOf(extentOf([center], radiusKm * 0.8));
+
   return (
     <MapSheet
       rest={rest}
@@ -81,7 +87,8 @@ export function NearbyResults({ center, isOwnPosition }: { center: Point; isOwnP
         pins,
         area,
         lines: chosen && [{ id: "job", points: [chosen.pickup, chosen.dropoff], tone: "estimate" }],
-        fit: chosen ? [center, chosen.pickup, chosen.dropoff] : cornersOf(extentOf([center], radiusKm * 0.8)),
+        fit: chosen ? [center, chosen.pickup, chosen.dropoff] : overview,
+        fitKey: JSON.stringify([center, filters, chosen?.id, isCrowded]),
         onPress: () => setChosenId(undefined),
       }}
     >
