@@ -12,6 +12,7 @@ export function createTripServer() {
     trips: new Map<string, { token: string; state: DeliveryState; endedAt?: number; pings: Ping[] }>(),
     uploads: [] as { id: string; token: string; pings: Ping[] }[],
     isReachable: true,
+    clockAheadMs: 0,
     /** What happens to the next uploads, in turn. */
     faults: [] as Fault[],
     /** Holds back each list, already read, until it settles. */
@@ -26,7 +27,8 @@ export function createTripServer() {
       const reply = server.isReachable && (await (config.method === "get" ? list(token) : upload(config, token)));
       if (!reply) throw new AxiosError("Network Error", "ERR_NETWORK", config);
       if (reply.status >= 400) throw new AxiosError("Request failed", "ERR_BAD_RESPONSE", config, null, reply as never);
-      return reply;
+      const date = new Date(Date.now() + server.clockAheadMs).toUTCString();
+      return { ...reply, headers: { date, "cache-control": "no-store" } };
     },
   };
 

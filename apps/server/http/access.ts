@@ -44,7 +44,8 @@ export async function guardRoutes(app: FastifyInstance, context: Context): Promi
       throw new ApiError(429, "rate_limited", "Too many requests. Try again in a minute.");
     }
 
-    reply.header("cache-control", "no-store");
+    // The app corrects the times of its pings by this date, so it comes from the clock that judges them.
+    reply.header("cache-control", "no-store").header("date", context.clock.now().toUTCString());
     if (access === "public") return;
     if (!request.viewer) throw new ApiError(401, "signed_out", "Sign in to continue");
     if (access === "operator" && !request.viewer.isOperator) throw notFound();

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { Ping } from "@tagalong/contract";
 
+import { toServerTime } from "@/lib/api";
 import { storedUser } from "@/lib/session";
 
 import { inTurn } from "./in-turn";
@@ -91,7 +92,10 @@ export const closeTrip = (deliveryId: string): Promise<void> =>
 
 export const dropTrip = (deliveryId: string): Promise<void> => withQueue((queue) => removeTrip(queue, deliveryId));
 
-/** Adds the fixes that are due to every trip being carried. True if there were any. */
+/**
+ * Adds the fixes that are due to every trip being carried. True if there were any. Their times are corrected here and
+ * not when sent, so that a ping sent twice is the same ping.
+ */
 export const enqueue = (fixes: Ping[], spacingMs: number): Promise<boolean> =>
   withQueue(async (queue) => {
     const pings = thinFixes(fixes, queue.lastKeptAt, spacingMs);
@@ -105,7 +109,7 @@ export const enqueue = (fixes: Ping[], spacingMs: number): Promise<boolean> =>
         const key = queue.pageKey(deliveryId, trip.recorded);
         // A write cut short can leave a page longer than the count says.
         const page = pages.get(key) ?? (await readPage(key)).slice(0, trip.recorded % PAGE_SIZE);
-        pages.set(key, [...page, ping]);
+        pages.set(key, [...page, { ...ping, recordedAt: toServerTime(ping.recordedAt) }]);
         trip.recorded++;
       }
     }

@@ -254,3 +254,15 @@ test("another account on the same phone inherits neither the task nor the queue"
   await wake();
   expect(secondsOf("books")).toEqual([0, 45]);
 });
+
+test.each([
+  ["ten minutes fast", -600, [-600, -585, -570]],
+  ["an hour slow", 3600, [3600, 3615, 3630]],
+  ["a few seconds out", 4, [0, 15, 30]],
+])("a phone whose clock is %s sends times that the server takes", async (_, serverAheadSeconds, expected) => {
+  server.clockAheadMs = serverAheadSeconds * SECOND;
+  await settled(app.reconcileTrips());
+  await pickUp("parcel");
+  await wake(2);
+  expect(secondsOf("parcel")).toEqual(expected);
+});

@@ -4,13 +4,18 @@ import { SECOND, errorSchema } from "@tagalong/contract";
 
 import { serverUrl } from "../settings";
 import { ApiError, offlineError } from "./errors";
+import { noteServerTime } from "./server-time";
 
 export const http = axios.create({ baseURL: serverUrl, timeout: 25 * SECOND, paramsSerializer: { indexes: null } });
 
 /** One request, with no token and no retry. */
 export async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
   try {
-    return (await http.request<Reply>(request)).data;
+    const askedAt = Date.now();
+    const { data, headers } = await http.request<Reply>(request);
+    // A reply from a cache carries an old date.
+    if (headers["cache-control"] === "no-store") noteServerTime(headers.date, askedAt);
+    return data;
   } catch (error) {
     if (isCancel(error) || !isAxiosError(error)) throw error;
     if (!error.response) throw offlineError();

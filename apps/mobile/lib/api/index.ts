@@ -1,2 +1,3 @@
 export { call } from "./call";
 export { ApiError, errorMessage, hasCode, isRefusal } from "./errors";
+export { toServerTime } from "./server-time";
