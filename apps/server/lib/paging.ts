@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { type Page, idSchema, instantInput } from "@tagalong/contract";
+import { type Page, type PageQuery, idSchema, instantInput } from "@tagalong/contract";
 
 import { invalidField } from "./errors";
 
@@ -25,4 +25,10 @@ export function toPage<Row>(rows: Row[], limit: number, positionOf: (row: Row) =
   const items = rows.slice(0, limit);
   const last = items.at(-1);
   return { items, nextCursor: rows.length > limit && last ? encodeCursor(positionOf(last)) : null };
+}
+
+/** A page of a short list that is read whole. */
+export function pageOfAll<Item>(all: Item[], { cursor, limit }: PageQuery): Page<Item> {
+  const start = decodeCursor(z.int().min(0), cursor) ?? 0;
+  return toPage(all.slice(start), limit, () => start + limit);
 }

@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { endpoint } from "./endpoint";
-import { line, pageOf } from "./fields";
+import { line, pageOf, pageQuery } from "./fields";
 import { placeSchema, pointQuery, pointSchema } from "./geometry";
 
 export const mapInfoSchema = z.object({
@@ -32,7 +32,7 @@ export const searchPlaces = endpoint({
   method: "GET",
   path: "/places/search",
   summary: "Places that match what was typed, favouring those near a point",
-  query: pointQuery.partial().extend({ q: line("Search", 1, 200) }),
+  query: pointQuery.partial().extend({ ...pageQuery.shape, q: line("Search", 1, 200) }),
   reply: pageOf(placeSchema),
 });
 

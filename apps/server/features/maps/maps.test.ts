@@ -6,6 +6,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { decodeLine, findRoute, getMapInfo, greatCircleKm, reversePlace, searchPlaces } from "@tagalong/contract";
 
 import { startTestServer } from "@server/testing";
+import { allPages } from "@server/testing/reviews";
 
 const PARIS = { lat: 48.86, lng: 2.35 };
 
@@ -61,4 +62,12 @@ test("tiles are gzipped and cached for good, under an address that only this map
   expect((await get("14/0/0")).statusCode).toBe(204);
   expect((await get("14/..%2F/0")).statusCode).toBe(404);
   expect((await get("14/3731/6261", "/map/tiles/older/{z}/{x}/{y}")).statusCode).toBe(404);
+});
+
+test("place search takes a limit and a cursor, like any list", async () => {
+  const search = (query) => user.call(searchPlaces, { query: { q: "street", ...query } });
+  const { items } = await search();
+  expect(items.length).toBeGreaterThan(2);
+  expect((await search({ limit: 2 })).items).toEqual(items.slice(0, 2));
+  expect(await allPages((cursor) => search({ limit: 2, cursor }))).toEqual(items);
 });

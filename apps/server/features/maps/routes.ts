@@ -11,6 +11,7 @@ import {
 import { MapError } from "@server/adapters/maps";
 import type { Context } from "@server/context";
 import type { Api } from "@server/http/api";
+import { pageOfAll } from "@server/lib/paging";
 
 import { tileRoutes } from "./tile-routes";
 
@@ -31,10 +32,10 @@ const rounded = (value: number): number => Math.round(value * 100) / 100;
 export function mapRoutes(api: Api, { maps }: Context): void {
   api.route(getMapInfo, async () => maps.info);
 
-  api.route(searchPlaces, async ({ query: { q, lat, lng } }) => {
+  api.route(searchPlaces, async ({ query: { q, lat, lng, ...page } }) => {
     const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
     if (near && isFarOff(maps.info, near)) throw new MapError("off_map");
-    return { items: await maps.places.search(q, near), nextCursor: null };
+    return pageOfAll(await maps.places.search(q, near), page);
   });
 
   api.route(reversePlace, ({ query }) => maps.places.reverse(query));

@@ -61,13 +61,17 @@ export async function listCircle(
   { circle, cursor, limit }: PageQuery & { circle: Circle },
 ): Promise<Page<ListedPerson>> {
   const last = decodeCursor(timeAndId, cursor);
+  // The page is cut before the join, or the planner reads every user to join a large circle.
+  const page = sql<{ id: string; since: Date }>`(
+    select id, since from ${circles[circle](viewerId)} whole
+    where (select deleted_at from users where users.id = whole.id) is null
+      ${last ? sql`and (since, id) < (${last[0]}, ${last[1]})` : sql``}
+    order by since desc, id desc limit ${limit + 1})`;
   const rows = await members(db, viewerId)
-    .innerJoin(circles[circle](viewerId).as("circle"), "circle.id", "users.id")
+    .innerJoin(page.as("circle"), "circle.id", "users.id")
     .select("circle.since")
-    .$if(!!last, (query) => query.where(sql<boolean>`(since, users.id) < (${last?.[0]}, ${last?.[1]})`))
     .orderBy("circle.since", "desc")
     .orderBy("users.id", "desc")
-    .limit(limit + 1)
     .execute();
   return toListed(toPage(rows, limit, (row) => [row.since, row.id]));
 }

@@ -21,6 +21,8 @@ import {
 import { deliveryIn, signUpTraveler, startTestServer } from "@server/testing";
 import { allPages } from "@server/testing/reviews";
 
+import { listCircle } from "./people";
+
 let server;
 beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
@@ -134,4 +136,24 @@ test("a search puts the busiest namesake first, and leaves out the viewer and bl
   await deliveryIn(server, "delivered", { shipper: await server.signUp({ displayName: "Robin Busy" }) });
   await (await server.signUp({ displayName: "Robin Blocker" })).call(blockUser, { params: user });
   expect(await namesFound(user, "robin")).toEqual(["Robin Busy", "Robin Quiet"]);
+});
+
+test("a page of a circle reads no users outside it, and is full despite former members", async () => {
+  const viewer = await server.signUp();
+  const { db } = server.context;
+  const now = server.clock.now();
+  await sql`
+    with crowd as (
+      insert into users (id, created_at, deleted_at)
+      select gen_random_uuid(), ${now}, case when n % 2 = 0 then ${now}::timestamptz end from generate_series(1, 2000) n
+      returning id)
+    insert into follows select ${viewer.id}, id, ${now} from crowd limit 600`.execute(db);
+  await sql`analyze users, follows`.execute(db);
+  await db.transaction().execute(async (tx) => {
+    const counted = sql`select seq_tup_read + idx_tup_fetch as read from pg_stat_xact_user_tables where relname = 'users'`;
+    const usersRead = async () => (await counted.execute(tx)).rows[0].read;
+    const earlier = await usersRead();
+    expect((await listCircle(tx, viewer.id, { circle: "following", limit: 20 })).items).toHaveLength(20);
+    expect((await usersRead()) - earlier).toBeLessThan(700);
+  });
 });
