@@ -1,49 +1,54 @@
 import { sql } from "kysely";
+import pMap from "p-map";
 
 import { DAY, MINUTE, SECOND, before, transitions } from "@tagalong/contract";
 
-import type { Transaction } from "@server/adapters/database";
+import type { Database, DeliveryRow, Transaction } from "@server/adapters/database";
 import type { Context, DueTask } from "@server/context";
 
 import { openDispute } from "./disputes";
 import { move, settle } from "./moves";
 
-// The states are literals so that the planner can use the partial indexes.
-const claimOverdue = (tx: Transaction, states: readonly string[], cutoff: Date) =>
-  tx
-    .selectFrom("deliveries")
-    .selectAll()
-    .where(sql<boolean>`state in (${sql.join(states.map((state) => sql.lit(state)))})`)
-    .where("deliverBy", "<=", cutoff)
-    .orderBy("deliverBy")
-    .limit(1)
-    .forNoKeyUpdate()
-    .skipLocked()
-    .executeTakeFirst();
+const BATCH_SIZE = 100;
 
-function expireOne({ db, clock }: Context): Promise<number> {
-  return db.transaction().execute(async (tx) => {
-    const now = clock.now();
-    const row = await claimOverdue(tx, transitions.expire.from, now);
-    if (!row) return 0;
-    await settle(tx, now, await move(tx, now, row, "expire", "system"), {
-      refundCents: row.feeCents,
-      travelerPayCents: 0,
+/** Each Delivery has a transaction of its own, and one that fails is reported only after the others are done. */
+async function workOnOverdue(
+  { db }: Context,
+  states: readonly string[],
+  cutoff: Date,
+  work: (tx: Transaction, row: DeliveryRow) => Promise<unknown>,
+): Promise<number> {
+  // The states are literals so that the planner can use the partial indexes.
+  const overdue = (source: Database) =>
+    source
+      .selectFrom("deliveries")
+      .where(sql<boolean>`state in (${sql.join(states.map((state) => sql.lit(state)))})`)
+      .where("deliverBy", "<=", cutoff);
+
+  const claimAndWork = ({ id }: { id: string }): Promise<boolean> =>
+    db.transaction().execute(async (tx) => {
+      const row = await overdue(tx).selectAll().where("id", "=", id).forNoKeyUpdate().skipLocked().executeTakeFirst();
+      if (row) await work(tx, row);
+      return row !== undefined;
     });
-    return 1;
-  });
+
+  const due = await overdue(db).select("id").orderBy("deliverBy").limit(BATCH_SIZE).execute();
+  return (await pMap(due, claimAndWork, { concurrency: 1, stopOnError: false })).filter(Boolean).length;
 }
 
-function disputeOneStalledTrip(context: Context): Promise<number> {
-  return context.db.transaction().execute(async (tx) => {
-    const row = await claimOverdue(tx, transitions.report.from, before(context.clock.now(), DAY));
-    if (!row) return 0;
-    await openDispute(context, tx, row, "system", "The trip was still under way 24 hours after it was due.");
-    return 1;
+const expireJobs = (context: Context): Promise<number> =>
+  workOnOverdue(context, transitions.expire.from, context.clock.now(), async (tx, row) => {
+    const now = context.clock.now();
+    const expired = await move(tx, now, row, "expire", "system");
+    await settle(tx, now, expired, { refundCents: row.feeCents, travelerPayCents: 0 });
   });
-}
+
+const disputeStalledTrips = (context: Context): Promise<number> =>
+  workOnOverdue(context, transitions.report.from, before(context.clock.now(), DAY), (tx, row) =>
+    openDispute(context, tx, row, "system", "The trip was still under way 24 hours after it was due."),
+  );
 
 export const deliveryTasks: DueTask[] = [
-  { name: "expire jobs", everyMs: 2 * SECOND, run: expireOne },
-  { name: "dispute stalled trips", everyMs: MINUTE, run: disputeOneStalledTrip },
+  { name: "expire jobs", everyMs: 2 * SECOND, run: expireJobs },
+  { name: "dispute stalled trips", everyMs: MINUTE, run: disputeStalledTrips },
 ];

@@ -1,3 +1,5 @@
+import pMap from "p-map";
+
 import { MINUTE } from "@tagalong/contract";
 
 import type { Transaction } from "@server/adapters/database";
@@ -63,8 +65,8 @@ export const finishSuspensions: DueTask = {
   everyMs: MINUTE,
   async run(context) {
     const unfinished = context.db.selectFrom("suspensions").select("userId").where("withdrawn", "=", false);
-    const next = await unfinished.limit(1).executeTakeFirst();
-    if (next) await withdraw(context, next.userId);
-    return next ? 1 : 0;
+    const rows = await unfinished.limit(50).execute();
+    await pMap(rows, ({ userId }) => withdraw(context, userId), { concurrency: 1, stopOnError: false });
+    return rows.length;
   },
 };

@@ -2,11 +2,13 @@ import { readdir } from "node:fs/promises";
 import { join } from "node:path";
 
 import sharp from "sharp";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, test, vi } from "vitest";
 
-import { DAY, MAX_PHOTO_BYTES, acceptDelivery, updateMe } from "@tagalong/contract";
+import { DAY, MAX_PHOTO_BYTES, MINUTE, acceptDelivery, updateMe } from "@tagalong/contract";
 
 import { deliveryIn, samplePhoto, startTestServer } from "@server/testing";
+
+import { sweepPhotos } from "./sweep";
 
 let server, user;
 beforeAll(async () => {
@@ -68,4 +70,18 @@ test("replaced and never-used photos leave the store, and those in use stay", as
   await server.runDueWork();
   const files = (await readdir(join(server.context.settings.DATA_DIR, "photos"), { recursive: true })).join();
   expect([old, current, unused].map((url) => files.includes(url.split("/").at(-1)))).toEqual([false, true, false]);
+});
+
+test("a photo that the store cannot remove holds up no other, and is tried again", async () => {
+  const { db, photoStore } = server.context;
+  for (let count = 0; count < 3; count++) await user.uploadPhoto();
+  server.clock.advance(7 * DAY);
+  const unremoved = () => db.selectFrom("photos").select("id").where("sweepAt", "is not", null).execute();
+  const remove = vi.spyOn(photoStore, "remove").mockRejectedValueOnce(new Error("access denied"));
+  await expect(sweepPhotos(server.context)).rejects.toThrow();
+  remove.mockRestore();
+  expect(await unremoved()).toHaveLength(1);
+  server.clock.advance(MINUTE);
+  await sweepPhotos(server.context);
+  expect(await unremoved()).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
+import pMap from "p-map";
 
-import { MINUTE } from "@tagalong/contract";
+import { MINUTE, after } from "@tagalong/contract";
 
 import type { Context, DueTask } from "@server/context";
 
@@ -28,14 +29,20 @@ export async function sweepPhotos({ db, clock, photoStore }: Context): Promise<n
     const mine = sql<boolean>`id = any(${ids})`;
     await tx.updateTable("photos").set({ sweepAt: null }).where(mine).where(isShown).execute();
     // With no owner a photo cannot be put to use again, so its files can go outside the transaction.
-    const disowned = tx.updateTable("photos").set({ ownerId: null }).where(mine).where("sweepAt", "is not", null);
+    // One that the store fails to remove falls due again later, so it cannot crowd out the rest.
+    const disowned = tx
+      .updateTable("photos")
+      .set({ ownerId: null, sweepAt: after(clock.now(), MINUTE) })
+      .where(mine)
+      .where("sweepAt", "is not", null);
     return { due: ids.length, unused: await disowned.returning("id").execute() };
   });
 
-  for (const { id } of unused) {
+  async function remove({ id }: { id: string }): Promise<void> {
     await Promise.all(Object.values(storeKeys(id)).map((key) => photoStore.remove(key)));
     await db.deleteFrom("photos").where("id", "=", id).execute();
   }
+  await pMap(unused, remove, { concurrency: 4, stopOnError: false });
   return due;
 }
 
