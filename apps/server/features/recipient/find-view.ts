@@ -1,8 +1,8 @@
 import { AFTER_CLOSE_MS, after, roundedPoint } from "@tagalong/contract";
 
 import type { Context } from "@server/context";
-import { dropoffOf } from "@server/features/deliveries";
-import { progressOf } from "@server/features/tracking";
+import { dropoffOf, pickupOf } from "@server/features/deliveries";
+import { isAwayFrom, progressOf } from "@server/features/tracking";
 import { loadPeople } from "@server/features/users";
 
 import type { RecipientView } from "./view";
@@ -16,7 +16,8 @@ export async function findView(context: Context, token: string): Promise<Recipie
 
   const [{ position, eta }, personOf] = await Promise.all([progressOf(context, row), loadPeople(db, [row.travelerId])]);
   // Until the Traveler has left, their exact position and the start of their road are the pickup address.
-  const isAtPickup = row.state === "picked_up";
+  // The state alone does not tell, as one stray fix sets `in_transit`.
+  const isAtPickup = position !== null && !isAwayFrom(pickupOf(row), position);
   const isCalledOff = row.state === "cancelled" || row.state === "expired";
   return {
     state: row.state,

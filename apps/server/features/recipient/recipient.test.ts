@@ -107,3 +107,10 @@ test("the link works with a full stop after it, and is kept from other sites, ca
     "content-security-policy": expect.stringMatching(/^default-src 'none'; script-src 'self';(?!.*unsafe)/),
   });
 });
+
+test("a stray fix that starts the trip does not give the pickup away", async () => {
+  const scene = await deliveryIn(server, "in_transit");
+  server.clock.advance(MINUTE);
+  await ping(scene, scene.delivery.pickup);
+  expect(mapDataIn(await visit(scene))).toMatchObject({ position: roundedPoint(scene.delivery.pickup), road: [] });
+});

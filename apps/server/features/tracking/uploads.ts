@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { type ReplyOf, greatCircleKm, type uploadPings } from "@tagalong/contract";
+import { type Point, type ReplyOf, greatCircleKm, type uploadPings } from "@tagalong/contract";
 
 import type { Database } from "@server/adapters/database";
 import type { Context } from "@server/context";
@@ -11,6 +11,9 @@ import { ApiError, notFound } from "@server/lib/errors";
 import { type UsablePing, usablePings } from "./usable";
 
 const DEPARTED_BEYOND_KM = 0.1;
+
+export const isAwayFrom = (pickup: Point, position: Point): boolean =>
+  greatCircleKm(pickup, position) > DEPARTED_BEYOND_KM;
 
 interface Upload {
   deliveryId: string;
@@ -78,8 +81,7 @@ export function createPingReceiver(context: Context): Receive {
     else if (trip.tripEndedAt) throw notUnderWay();
 
     const pickup = { lat: trip.pickupLat, lng: trip.pickupLng };
-    const hasLeft =
-      trip.state === "picked_up" && pings.some((ping) => greatCircleKm(pickup, ping) > DEPARTED_BEYOND_KM);
+    const hasLeft = trip.state === "picked_up" && pings.some((ping) => isAwayFrom(pickup, ping));
     const { state } = hasLeft ? await markDeparted(context, deliveryId) : trip;
     return { accepted: pings.length, dropped: sent.length - pings.length, state };
   };
