@@ -6,7 +6,12 @@ import { deliveryRoutes, deliveryTasks } from "./features/deliveries";
 import { feedRoutes } from "./features/feed";
 import { mapRoutes } from "./features/maps";
 import { matchingRoutes, matchingTasks } from "./features/matching";
-import { finishSuspensions, moderationRoutes } from "./features/moderation";
+import {
+  finishSuspensions,
+  forgetDepartedSuspensions,
+  moderationRoutes,
+  resumeSuspension,
+} from "./features/moderation";
 import { noticeRoutes, noticeTasks } from "./features/notices";
 import { operatorRoutes } from "./features/operator";
 import { paymentRoutes, paymentTasks } from "./features/payments";
@@ -20,7 +25,7 @@ import type { Api } from "./http/api";
 import { forgetOldReplies } from "./http/idempotency";
 
 export const featureRoutes: ((api: Api, context: Context) => void | Promise<void>)[] = [
-  authRoutes,
+  (api, context) => authRoutes(api, context, resumeSuspension),
   userRoutes,
   accountRoutes,
   photoRoutes,
@@ -46,6 +51,7 @@ export const dueTasks: DueTask[] = [
   ...paymentTasks,
   ...matchingTasks,
   finishSuspensions,
+  forgetDepartedSuspensions,
   ...noticeTasks,
   ...deliveryTasks,
   ...trackingTasks,

@@ -7,7 +7,8 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import * as api from "@tagalong/contract";
 
 import { runAudit } from "@server/features/audit";
-import { deliveryIn, shifted, startTestServer } from "@server/testing";
+import { deliveryIn, onPostgres, shifted, startTestServer } from "@server/testing";
+import { eventually } from "@tooling/eventually";
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -128,4 +129,42 @@ test("deletion and accepting a job at once never both succeed", async () => {
       [409, 200],
     ]).toContainEqual(replies.map(({ status }) => status));
   }
+});
+
+/** Starts the calls in order while the Delivery is locked, and lets go once each of them waits. */
+async function queueBehindLock(deliveryId, calls) {
+  const { db } = server.context;
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  const replies = [];
+  await db.transaction().execute(async (tx) => {
+    await tx.selectFrom("deliveries").select("id").where("id", "=", deliveryId).forNoKeyUpdate().execute();
+    for (const call of calls) {
+      replies.push(call());
+      await eventually("the call to wait", async () => (await waiting.execute(db)).rows.length === replies.length);
+    }
+  });
+  return (await Promise.all(replies)).map(({ status }) => status);
+}
+
+test.runIf(onPostgres).each([
+  [
+    "the other party's message",
+    ({ traveler, params }) => traveler.attempt(api.sendMessage, { params, body: { body: "Hi" } }),
+    200,
+  ],
+  ["the other party's deletion", ({ traveler }) => traveler.attempt(api.deleteMe), 204],
+])("a deletion does not deadlock with %s", async (_, rival, status) => {
+  const scene = await deliveryIn(server, "delivered");
+  await passTheHold();
+  const calls = [() => rival(scene), () => scene.shipper.attempt(api.deleteMe)];
+  expect(await queueBehindLock(scene.id, calls)).toEqual([status, 204]);
+});
+
+test.runIf(onPostgres).each([
+  ["message", api.sendMessage, { body: "My number is 555-0100" }, 409],
+  ["Accept", api.acceptDelivery, undefined, 401],
+])("a user's %s that waited behind their deletion is refused", async (_, endpoint, body, status) => {
+  const { id, params, shipper } = await deliveryIn(server, "cancelled");
+  const calls = [() => shipper.attempt(api.deleteMe), () => shipper.attempt(endpoint, { params, body })];
+  expect(await queueBehindLock(id, calls)).toEqual([204, status]);
 });

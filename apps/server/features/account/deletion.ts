@@ -2,9 +2,9 @@ import type { Database, Transaction } from "@server/adapters/database";
 import type { Context } from "@server/context";
 import { endSessionsOf } from "@server/features/auth";
 import { eraseMessagesOf } from "@server/features/chat";
-import { eraseDeliveriesOf, hasActiveDelivery } from "@server/features/deliveries";
+import { eraseDeliveriesOf, hasActiveDelivery, lockDeliveriesOf } from "@server/features/deliveries";
 import { eraseRoutesOf } from "@server/features/matching";
-import { eraseReviewTracesOf } from "@server/features/moderation";
+import { eraseReviewTracesOf, rememberSuspension } from "@server/features/moderation";
 import { eraseNoticesOf } from "@server/features/notices";
 import { closeWallet, erasePayoutMethod, hasUnsettledMoney } from "@server/features/payments";
 import { releasePhotosOf, sweepPhotos } from "@server/features/photos";
@@ -31,10 +31,13 @@ async function requireNothingUnderWay(db: Database, now: Date, userId: string): 
 }
 
 async function erase(tx: Transaction, now: Date, userId: string): Promise<void> {
+  // Deliveries, then the wallet, then the user: the order in which a move locks them.
+  await lockDeliveriesOf(tx, userId);
   await erasePayoutMethod(tx, userId);
   // Waits for whatever the user is starting on another device, and keeps them from starting more.
-  await tx.selectFrom("users").select("id").where("id", "=", userId).forUpdate().execute();
+  const user = await tx.selectFrom("users").selectAll().where("id", "=", userId).forUpdate().executeTakeFirstOrThrow();
   await requireNothingUnderWay(tx, now, userId);
+  await rememberSuspension(tx, now, user);
 
   await eraseTrails(tx, await eraseDeliveriesOf(tx, now, userId));
   await releasePhotosOf(tx, now, userId);

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, test, vi } from "vitest";
 
 import { DAY, HOUR, MINUTE, SECOND, getMe, refreshTokens, requestCode, signOut, verifyCode } from "@tagalong/contract";
 
@@ -78,6 +78,16 @@ test("sends stop at 5 for an identifier and 100 for an address", async () => {
   expect(await sent(Array(8).fill("eager@example.com"))).toBe(5);
   expect(await sent(Array.from({ length: 100 }, (_, index) => `many${index}@example.com`))).toBe(95);
   server.clock.advance(HOUR);
+});
+
+test("a code that could not be sent neither replaces the last one nor counts against its identifier", async () => {
+  const working = await codeFor("outage@example.com");
+  const send = vi.spyOn(server.context.codeSender, "send").mockRejectedValue(new Error("no answer"));
+  for (let tap = 0; tap < 6; tap++) expect((await ask("outage@example.com")).body.code).toBe("code_not_sent");
+  send.mockRestore();
+  expect((await verify("outage@example.com", working)).status).toBe(200);
+  const replies = await Promise.all(Array(5).fill("outage@example.com").map(ask));
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 429]);
 });
 
 test("an access token lasts 15 minutes, and a refresh token 60 days", async () => {

@@ -2,7 +2,8 @@ import { sql } from "kysely";
 
 import { HOUR, MINUTE, SIGN_IN_CODE_LENGTH, after } from "@tagalong/contract";
 
-import type { Transaction } from "@server/adapters/database";
+import type { CodeSender } from "@server/adapters/code-sender";
+import type { Database, Transaction } from "@server/adapters/database";
 import type { Context } from "@server/context";
 import { ApiError } from "@server/lib/errors";
 import type { Identifier } from "@server/lib/identifier";
@@ -45,23 +46,47 @@ async function checkLimit(
       .execute();
 }
 
-/** A new code replaces the last one. */
-export async function issueCode({ db, clock }: Context, { value }: Identifier, address: string): Promise<string> {
-  const code = randomDigits(SIGN_IN_CODE_LENGTH);
+async function takeBackSend(db: Database, countedAt: Date, identifier: string): Promise<void> {
+  await sql`
+    delete from sign_in_attempts where ctid = (
+      select ctid from sign_in_attempts
+      where subject_hash = ${digest("sendsToIdentifier", identifier)}
+        and expires_at = ${after(countedAt, limits.sendsToIdentifier.windowMs)}
+      limit 1 for update skip locked)`.execute(db);
+}
+
+/**
+ * A new code replaces the last one once it is sent. A send that fails counts only against the address, so that an
+ * outage locks nobody out and still cannot be hammered.
+ */
+export async function sendCode(
+  { db, clock, codeSender, log }: Context,
+  identifier: Identifier,
+  address: string,
+): ReturnType<CodeSender["send"]> {
+  const { value } = identifier;
   const now = clock.now();
-  const issued = { codeHash: digest(value, code), expiresAt: after(now, CODE_LIFETIME_MS) };
   await db.transaction().execute(async (tx) => {
     const countForAddress = await checkLimit(tx, now, "sendsFromAddress", address);
     const countForIdentifier = await checkLimit(tx, now, "sendsToIdentifier", value);
     await countForAddress();
     await countForIdentifier();
-    await tx
-      .insertInto("signInCodes")
-      .values({ identifierHash: digest(value), ...issued })
-      .onConflict((conflict) => conflict.column("identifierHash").doUpdateSet(issued))
-      .execute();
   });
-  return code;
+
+  const code = randomDigits(SIGN_IN_CODE_LENGTH);
+  const sentBy = await codeSender.send(identifier, code).catch(async (err: unknown) => {
+    log.error({ err }, "a sign-in code could not be sent");
+    await takeBackSend(db, now, value);
+    throw new ApiError(502, "code_not_sent", "The code could not be sent. Try again in a moment.");
+  });
+
+  const issued = { codeHash: digest(value, code), expiresAt: after(now, CODE_LIFETIME_MS) };
+  await db
+    .insertInto("signInCodes")
+    .values({ identifierHash: digest(value), ...issued })
+    .onConflict((conflict) => conflict.column("identifierHash").doUpdateSet(issued))
+    .execute();
+  return sentBy;
 }
 
 /** Uses the code up if it is right, and counts the try if it is not. Either way the transaction must commit. */

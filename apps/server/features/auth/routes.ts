@@ -1,18 +1,18 @@
 import { refreshTokens, requestCode, signOut, verifyCode } from "@tagalong/contract";
 
 import type { Context } from "@server/context";
-import { findOrCreateUser, toUser } from "@server/features/users";
+import { type SignUpStep, findOrCreateUser, toUser } from "@server/features/users";
 import type { Api } from "@server/http/api";
 import { readIdempotencyKey } from "@server/http/idempotency";
 import { networkOf } from "@server/http/network";
 import { ApiError, invalidField } from "@server/lib/errors";
 import { type Identifier, parseIdentifier } from "@server/lib/identifier";
 
-import { issueCode, redeemCode } from "./codes";
+import { redeemCode, sendCode } from "./codes";
 import { endSession, rotateTokens, startSession } from "./sessions";
 
-export function authRoutes(api: Api, context: Context): void {
-  const { db, clock, settings, codeSender } = context;
+export function authRoutes(api: Api, context: Context, onSignUp: SignUpStep): void {
+  const { db, clock, settings } = context;
 
   function readIdentifier(typed: string): Identifier {
     const identifier = parseIdentifier(typed, settings.PHONE_REGION);
@@ -22,12 +22,7 @@ export function authRoutes(api: Api, context: Context): void {
 
   api.route(requestCode, async ({ body, request }) => {
     const identifier = readIdentifier(body.identifier);
-    const code = await issueCode(context, identifier, networkOf(request));
-    const sentBy = await codeSender.send(identifier, code).catch((err: unknown) => {
-      request.log.error({ err }, "a sign-in code could not be sent");
-      throw new ApiError(502, "code_not_sent", "The code could not be sent. Try again in a moment.");
-    });
-    return { identifier: identifier.value, sentBy };
+    return { identifier: identifier.value, sentBy: await sendCode(context, identifier, networkOf(request)) };
   });
 
   api.route(verifyCode, async ({ body }) => {
@@ -35,7 +30,7 @@ export function authRoutes(api: Api, context: Context): void {
     const session = await db.transaction().execute(async (tx) => {
       const now = clock.now();
       if (!(await redeemCode(tx, now, identifier, body.code))) return null;
-      const user = await findOrCreateUser(tx, now, identifier);
+      const user = await findOrCreateUser(tx, now, identifier, onSignUp);
       return { ...(await startSession(tx, now, user.id)), user: toUser(settings, user) };
     });
     if (!session) throw invalidField("code", "This code is wrong or has expired");

@@ -89,7 +89,7 @@ export function createAuthenticator({ db, clock, settings }: Context): (accessTo
     return hashes.map((hash) => {
       const row = byHash.get(hash);
       if (!row) return null;
-      return { id: row.id, isOperator: !row.suspendedAt && isOperator(settings, row) };
+      return { id: row.id, isOperator: isOperator(settings, row) };
     });
   });
 }

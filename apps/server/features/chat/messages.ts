@@ -46,7 +46,9 @@ export function send(
     if (earlier) return toMessage(earlier);
 
     const personOf = await loadPeople(tx, [senderId, recipientId]);
-    if (personOf(recipientId).isFormerMember) throw new ApiError(409, "chat_closed", "This person has left Tagalong");
+    if (personOf(senderId).isFormerMember || personOf(recipientId).isFormerMember) {
+      throw new ApiError(409, "chat_closed", "This person has left Tagalong");
+    }
     const position = sql<number>`(select coalesce(max(position), 0) + 1 from messages where delivery_id = ${deliveryId})`;
     const message = await tx
       .insertInto("messages")

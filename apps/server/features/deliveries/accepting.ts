@@ -13,8 +13,8 @@ import { isOnOffer, roleIn } from "./visibility";
 /** Throws 409 `job_gone` for all but the one winner, who gets the same answer however often they ask. */
 export function acceptJob({ db, clock }: Context, id: string, userId: string): Promise<DeliveryRow> {
   return db.transaction().execute(async (tx) => {
-    const user = await requireGoodStanding(tx, userId);
     const row = await lockDelivery(tx, id);
+    const user = await requireGoodStanding(tx, userId);
     const now = clock.now();
     const role = roleIn(row, userId);
     if (role === "shipper") throw new ApiError(403, "own_job", "You cannot carry your own delivery");

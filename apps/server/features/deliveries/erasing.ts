@@ -34,6 +34,11 @@ export async function hasActiveDelivery(db: Database, now: Date, userId: string)
   return (await active.limit(1).executeTakeFirst()) !== undefined;
 }
 
+/** In one order, or two parties who leave at once could deadlock. */
+export async function lockDeliveriesOf(tx: Transaction, userId: string): Promise<void> {
+  await tx.selectFrom("deliveries").select("id").where(isPartyTo(userId)).orderBy("id").forUpdate().execute();
+}
+
 /** Resolves to the ids of the Deliveries that the user shipped or carried. */
 export async function eraseDeliveriesOf(tx: Transaction, now: Date, userId: string): Promise<string[]> {
   const rows = await tx

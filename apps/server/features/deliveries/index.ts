@@ -4,7 +4,7 @@ export { deliveryDetail } from "./detail";
 export { report, resolveDispute } from "./disputes";
 export { createDraft } from "./drafts";
 export { deliveryTasks } from "./due";
-export { eraseDeliveriesOf, hasActiveDelivery } from "./erasing";
+export { eraseDeliveriesOf, hasActiveDelivery, lockDeliveriesOf } from "./erasing";
 export { handOver, markDeparted, pickUp } from "./handover";
 export { notYourStep } from "./moves";
 export { pay } from "./paying";

@@ -4,6 +4,7 @@ import {
   DAY,
   acceptDelivery,
   createReview,
+  deleteMe,
   fileReport,
   followUser,
   getDelivery,
@@ -16,9 +17,11 @@ import {
   listSuspensions,
   listWalletEntries,
   payDelivery,
+  requestCode,
   requestPayout,
   searchPeople,
   suspendUser,
+  verifyCode,
 } from "@tagalong/contract";
 
 import { runAudit } from "@server/features/audit";
@@ -27,7 +30,7 @@ import { deliveryIn, signUpTraveler, startTestServer } from "@server/testing";
 
 let server, operator;
 beforeAll(async () => {
-  server = await startTestServer({ settings: { OPERATORS: "operator@example.com" } });
+  server = await startTestServer({ settings: { OPERATORS: "operator@example.com,deputy@example.com" } });
   operator = await server.signUp({ email: "operator@example.com" });
 });
 afterAll(() => server.close());
@@ -116,4 +119,44 @@ test("a suspension that a crash cut short is finished in the background", async 
   await db.insertInto("suspensions").values({ userId: scene.shipper.id, reason: "Threats", suspendedAt }).execute();
   await server.runDueWork();
   expect(await stateOf(scene)).toBe("cancelled");
+});
+
+async function signIn(identifier) {
+  await server.guest.call(requestCode, { body: { identifier } });
+  return (await server.guest.call(verifyCode, { body: { identifier, code: server.codes.get(identifier) } })).user;
+}
+
+async function leaveSuspended(email) {
+  const user = await server.signUp({ email });
+  await suspend(user);
+  await user.call(deleteMe);
+}
+
+test("deleting the account does not shed a suspension, until an operator lifts it", async () => {
+  await leaveSuspended("again@example.com");
+  const kept = await server.context.db.selectFrom("departedSuspensions").selectAll().execute();
+  expect(JSON.stringify(kept)).not.toMatch(/again|Threats/);
+  expect((await signIn("bystander@example.com")).isSuspended).toBe(false);
+  expect((await signIn("again@example.com")).isSuspended).toBe(true);
+
+  await leaveSuspended("again@example.com");
+  const { id, isSuspended } = await signIn("again@example.com");
+  expect(isSuspended).toBe(true);
+  expect((await operator.call(listSuspensions)).items.map(({ targetId }) => targetId)).toContain(id);
+  await operator.call(liftSuspension, { params: { id } });
+  await (await server.signUp({ email: "again@example.com" })).call(deleteMe);
+  expect((await signIn("again@example.com")).isSuspended).toBe(false);
+});
+
+test("a suspended operator is not offered the desk", async () => {
+  const deputy = await server.signUp({ email: "deputy@example.com" });
+  await suspend(deputy);
+  expect((await deputy.call(getMe)).isOperator).toBe(false);
+});
+
+test("a departed account's suspension is forgotten after a year", async () => {
+  await leaveSuspended("reissued@example.com");
+  server.clock.advance(366 * DAY);
+  await server.runDueWork();
+  expect((await signIn("reissued@example.com")).isSuspended).toBe(false);
 });

@@ -9,8 +9,10 @@ import type { Settings } from "@server/settings";
 
 import { toPerson } from "./people";
 
-export const isOperator = ({ OPERATORS }: Settings, { email, phone }: Pick<UserRow, "email" | "phone">): boolean =>
-  OPERATORS.some((identifier) => identifier === email || identifier === phone);
+export const isOperator = (
+  { OPERATORS }: Settings,
+  { email, phone, suspendedAt }: Pick<UserRow, "email" | "phone" | "suspendedAt">,
+): boolean => !suspendedAt && OPERATORS.some((identifier) => identifier === email || identifier === phone);
 
 export function toUser(settings: Settings, row: UserRow): User {
   const { isFormerMember, ...person } = toPerson(row);
@@ -27,10 +29,20 @@ export function toUser(settings: Settings, row: UserRow): User {
   };
 }
 
-export async function findOrCreateUser(tx: Transaction, now: Date, { kind, value }: Identifier): Promise<UserRow> {
+/** Runs in the transaction that creates an account, and resolves to the account as it then stands. */
+export type SignUpStep = (tx: Transaction, now: Date, user: UserRow) => Promise<UserRow>;
+
+export async function findOrCreateUser(
+  tx: Transaction,
+  now: Date,
+  { kind, value }: Identifier,
+  onSignUp?: SignUpStep,
+): Promise<UserRow> {
   const known = await tx.selectFrom("users").selectAll().where(kind, "=", value).forKeyShare().executeTakeFirst();
+  if (known) return known;
   const user = { id: randomUUID(), [kind]: value, createdAt: now };
-  return known ?? tx.insertInto("users").values(user).returningAll().executeTakeFirstOrThrow();
+  const created = await tx.insertInto("users").values(user).returningAll().executeTakeFirstOrThrow();
+  return onSignUp?.(tx, now, created) ?? created;
 }
 
 const signedOut = (): ApiError => new ApiError(401, "signed_out", "This account was deleted");

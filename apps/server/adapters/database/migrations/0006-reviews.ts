@@ -59,4 +59,9 @@ create table suspensions (
   withdrawn boolean not null default false
 );
 create index suspensions_by_age on suspensions (suspended_at, user_id);
+
+create table departed_suspensions (
+  identifier_hash text primary key,
+  deleted_at timestamptz not null
+);
 `;

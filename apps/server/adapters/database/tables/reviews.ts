@@ -40,6 +40,8 @@ export interface ReviewTables {
     /** Whether their Deliveries and jobs that had not set off have been called off. */
     withdrawn: Generated<boolean>;
   };
+  /** Accounts that were deleted while suspended. */
+  departedSuspensions: { identifierHash: string; deletedAt: Date };
 }
 
 export type ReviewRow = Selectable<ReviewTables["reviews"]>;
