@@ -5,8 +5,21 @@ import { idSchema, instant, line, pageOf } from "./fields";
 
 export const MAX_NOTICES_PER_POLL = 50;
 
-/** Says what `targetId` is: a Delivery for `delivery` and `message`, a user for `review`, a saved route for `route`. */
-export const noticeKindSchema = z.enum(["delivery", "message", "review", "route", "wallet", "account"]);
+/**
+ * Says what `targetId` is: a Delivery for `delivery` and `message`, a user for `review`, a saved route for `route`.
+ * `dispute`, `report` and `payment` tell operators which queue of the desk has a new case.
+ */
+export const noticeKindSchema = z.enum([
+  "delivery",
+  "message",
+  "review",
+  "route",
+  "wallet",
+  "account",
+  "dispute",
+  "report",
+  "payment",
+]);
 export type NoticeKind = z.infer<typeof noticeKindSchema>;
 
 export const noticeSchema = z.object({

@@ -15,6 +15,11 @@ interface Subject {
   shownOn?: Record<string, string>;
 }
 
+const deskTab = (tab: string): Subject => ({
+  stale: [["operator"], communityKey("reports")],
+  open: () => rootNavigator.navigate("OperatorDesk", { tab }),
+});
+
 export const SUBJECTS: Record<NoticeKind, Subject> = {
   delivery: {
     stale: [["deliveries"], ["wallet"], unreadQuery.queryKey],
@@ -36,6 +41,9 @@ export const SUBJECTS: Record<NoticeKind, Subject> = {
     stale: [communityKey(), meKey, ["deliveries"]],
     open: () => rootNavigator.navigate("Tabs", { screen: "Profile" }, { pop: true }),
   },
+  dispute: deskTab("disputes"),
+  report: deskTab("reports"),
+  payment: deskTab("stuck"),
 };
 
 export function isOnScreen({ kind, targetId }: Notice): boolean {

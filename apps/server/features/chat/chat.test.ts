@@ -78,3 +78,15 @@ test("chat closes 48 hours after the Delivery does", async () => {
   expect((await scene.traveler.call(getDelivery, scene)).actions).not.toContain("chat");
   expect((await scene.traveler.call(getUnread)).items).toEqual([]);
 });
+
+test("giving a job back takes the notices of its chat along, and no others", async () => {
+  const scene = await deliveryIn(server, "accepted");
+  const kept = await deliveryIn(server, "accepted", scene);
+  await say(scene.shipper, scene, "The gate code is 7731");
+  await say(scene.traveler, scene, "I cannot make it");
+  await say(scene.shipper, kept, "See you soon");
+  await scene.traveler.call(cancelDelivery, scene);
+  const quoted = async (user) =>
+    (await user.call(listNotices)).items.filter(({ kind }) => kind === "message").map(({ body }) => body);
+  expect([await quoted(scene.traveler), await quoted(scene.shipper)]).toEqual([["See you soon"], []]);
+});

@@ -2,6 +2,7 @@ import { type Actor, formatCents, travelerShareCents } from "@tagalong/contract"
 
 import type { DeliveryRow, Transaction } from "@server/adapters/database";
 import type { Context } from "@server/context";
+import { eraseChatNotices } from "@server/features/notices";
 import { advancePayment } from "@server/features/payments";
 import { ApiError } from "@server/lib/errors";
 
@@ -23,8 +24,11 @@ async function callOff(
   return cancelled;
 }
 
-const giveBack = (tx: Transaction, now: Date, row: DeliveryRow, actor: Actor): Promise<DeliveryRow> =>
-  move(tx, now, row, "release", actor, { travelerId: null });
+async function giveBack(tx: Transaction, now: Date, row: DeliveryRow, actor: Actor): Promise<DeliveryRow> {
+  const reopened = await move(tx, now, row, "release", actor, { travelerId: null });
+  await eraseChatNotices(tx, row.id, [row.shipperId, row.travelerId]);
+  return reopened;
+}
 
 function penaltyChanged(penaltyCents: number): ApiError {
   const message =

@@ -2,6 +2,7 @@ import { type Actor, formatCents } from "@tagalong/contract";
 
 import type { DeliveryRow, Transaction } from "@server/adapters/database";
 import type { Context } from "@server/context";
+import { notifyDesk } from "@server/features/notices";
 import { freezeMoney } from "@server/features/payments";
 import { withdrawCompletion } from "@server/features/social";
 import { ApiError, invalidField } from "@server/lib/errors";
@@ -13,12 +14,13 @@ import { lockDelivery } from "./rows";
 import { requireParty } from "./visibility";
 
 export async function openDispute(
-  { clock, log, settings }: Context,
+  context: Context,
   tx: Transaction,
   row: DeliveryRow,
   openedBy: Actor,
   reason: string,
 ): Promise<DeliveryRow> {
+  const { clock, log, settings } = context;
   const now = clock.now();
   const isContest = row.state === "delivered";
   const disputed = await move(tx, now, row, isContest ? "contest" : "report", openedBy);
@@ -33,6 +35,7 @@ export async function openDispute(
     throw new ApiError(409, "too_late", "A problem can be reported for 24 hours after delivery");
   }
   await freezeMoney(tx, row.id);
+  await notifyDesk(context, tx, "dispute", [row.shipperId, row.travelerId]);
   if (settings.OPERATORS.length === 0) {
     log.warn({ deliveryId: row.id }, "a dispute is waiting, and OPERATORS names nobody to decide it");
   }
@@ -42,7 +45,11 @@ export async function openDispute(
 export function report(context: Context, id: string, userId: string, reason: string): Promise<DeliveryRow> {
   return context.db.transaction().execute(async (tx) => {
     const row = await lockDelivery(tx, id);
-    return openDispute(context, tx, row, requireParty(row, userId), reason);
+    const role = requireParty(row, userId);
+    const waiting = tx.selectFrom("disputes").selectAll().where("deliveryId", "=", id).where("resolvedAt", "is", null);
+    const earlier = await waiting.executeTakeFirst();
+    if (earlier?.openedBy === role && earlier.reason === reason) return row;
+    return openDispute(context, tx, row, role, reason);
   });
 }
 

@@ -118,3 +118,10 @@ test("a trip still under way 24 hours after deliverBy becomes disputed", async (
     dispute: { openedBy: "system" },
   });
 });
+
+test("a report that is sent again gets the same answer, and any other is refused", async () => {
+  const scene = await deliveryIn(server, "in_transit");
+  const first = await report(scene.traveler, scene);
+  expect(await report(scene.traveler, scene)).toEqual(first);
+  expect((await report(scene.shipper, scene)).status).toBe(409);
+});

@@ -13,6 +13,7 @@ import {
 
 import type { Database, Transaction } from "@server/adapters/database";
 import type { Context } from "@server/context";
+import { notifyDesk } from "@server/features/notices";
 import { eraseRepliesOf, findReview } from "@server/features/reviews";
 import { ApiError, notFound } from "@server/lib/errors";
 
@@ -43,10 +44,11 @@ async function examine(
 }
 
 export function report(
-  { db, clock }: Context,
+  context: Context,
   reporterId: string,
   { target, targetId, reason, note }: RequestOf<typeof fileReport>["body"],
 ): Promise<void> {
+  const { db, clock } = context;
   return db.transaction().execute(async (tx) => {
     const { accusedId, quote } = await examine(tx, { target, targetId });
     if (accusedId === reporterId) throw new ApiError(400, "invalid", "You cannot report yourself");
@@ -54,13 +56,15 @@ export function report(
     const createdAt = clock.now();
     await sql`select pg_advisory_xact_lock(hashtextextended(${`reports of ${reporterId}`}, 0))`.execute(tx);
     const grounds = { reason, note: note || null };
-    await tx
+    const id = randomUUID();
+    const filed = await tx
       .insertInto("reports")
-      .values({ ...grounds, id: randomUUID(), reporterId, target, targetId, accusedId, quote, createdAt })
+      .values({ ...grounds, id, reporterId, target, targetId, accusedId, quote, createdAt })
       .onConflict((conflict) =>
         conflict.columns(["targetId", "target", "reporterId"]).where("closedAt", "is", null).doUpdateSet(grounds),
       )
-      .execute();
+      .returning("id")
+      .executeTakeFirstOrThrow();
     const { today } = await tx
       .selectFrom("reports")
       .select((eb) => eb.fn.countAll<number>().as("today"))
@@ -70,6 +74,7 @@ export function report(
     if (today > MAX_REPORTS_PER_DAY) {
       throw new ApiError(429, "report_limit", `You can send ${MAX_REPORTS_PER_DAY} reports a day`);
     }
+    if (filed.id === id) await notifyDesk(context, tx, "report", [reporterId, accusedId]);
   });
 }
 

@@ -1,2 +1,3 @@
-export { type NewNotice, eraseNoticesOf, noticeTasks, notify } from "./notices";
+export { notifyDesk } from "./desk-notices";
+export { type NewNotice, eraseChatNotices, eraseNoticesOf, noticeTasks, notify } from "./notices";
 export { noticeRoutes } from "./routes";

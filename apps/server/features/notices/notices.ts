@@ -33,6 +33,20 @@ export async function eraseNoticesOf(tx: Transaction, userId: string): Promise<v
   await tx.deleteFrom("notices").where("aboutUserId", "=", userId).execute();
 }
 
+/** They quote the messages, so they go when the chat can no longer be read. */
+export async function eraseChatNotices(
+  tx: Transaction,
+  deliveryId: string,
+  partyIds: (string | null)[],
+): Promise<void> {
+  await tx
+    .deleteFrom("notices")
+    .where(sql<boolean>`user_id = any(${partyIds})`)
+    .where("kind", "=", "message")
+    .where("targetId", "=", deliveryId)
+    .execute();
+}
+
 /** Each notice is offered to the channel once. A failure is silent: the app polls for them as well. */
 async function pushNotices({ db, push }: Context): Promise<number> {
   const waiting = db

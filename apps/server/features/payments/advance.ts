@@ -3,6 +3,7 @@ import { SECOND } from "@tagalong/contract";
 import type { PaymentRow, Transaction } from "@server/adapters/database";
 import type { GatewayReply, PaymentGateway } from "@server/adapters/payment-gateway";
 import type { Context, DueTask } from "@server/context";
+import { notifyDesk } from "@server/features/notices";
 
 import { lookUpAuthorization } from "./authorization";
 import { workOnDue } from "./claim-due";
@@ -37,25 +38,32 @@ async function recordSuccess(tx: Transaction, now: Date, payment: PaymentRow): P
 }
 
 /** Null if another server recorded this intent's outcome first. */
-async function recordReply(tx: Transaction, now: Date, asked: PaymentRow, reply: GatewayReply) {
+async function recordReply(context: Context, tx: Transaction, asked: PaymentRow, reply: GatewayReply) {
+  const now = context.clock.now();
   const payment = await lockAgain(tx, asked);
   if (!payment.intent || payment.intentNumber !== asked.intentNumber) return null;
   const isGone = reply.status === "declined" && (reply.reason === "lapsed" || reply.reason === "voided");
   if (reply.status === "succeeded" || (payment.intent === "void" && isGone)) {
     return savePayment(tx, now, await recordSuccess(tx, now, payment));
   }
-  return savePayment(tx, now, afterDecline(payment, reply.reason, now));
+  const declined = await savePayment(tx, now, afterDecline(payment, reply.reason, now));
+  if (declined.stuck && !payment.stuck) {
+    const delivery = tx.selectFrom("deliveries").select("travelerId").where("id", "=", payment.deliveryId);
+    const { travelerId } = await delivery.executeTakeFirstOrThrow();
+    await notifyDesk(context, tx, "payment", [payment.shipperId, travelerId]);
+  }
+  return declined;
 }
 
 /** Calls and records until the payment has no open intent, or the gateway stops answering. */
 export async function carryOutIntents(context: Context, start: PaymentRow): Promise<void> {
-  const { db, clock, gateway, log } = context;
+  const { db, gateway, log } = context;
   let payment = start.intent === "authorize" ? await lookUpAuthorization(context, start) : start;
   while (payment?.intent) {
     const asked = payment;
     const reply = await askGateway(context, () => callFor(gateway, asked));
     if (reply === "unknown") return;
-    payment = await db.transaction().execute((tx) => recordReply(tx, clock.now(), asked, reply));
+    payment = await db.transaction().execute((tx) => recordReply(context, tx, asked, reply));
     if (payment?.stuck) log.warn({ deliveryId: payment.deliveryId }, "a payment is stuck, and waits for an operator");
   }
 }
