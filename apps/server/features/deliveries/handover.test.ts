@@ -125,3 +125,11 @@ test("a report that is sent again gets the same answer, and any other is refused
   expect(await report(scene.traveler, scene)).toEqual(first);
   expect((await report(scene.shipper, scene)).status).toBe(409);
 });
+
+test("a wrong code is counted once, even if the server died before it kept the reply", async () => {
+  const { enter } = await atTheDoor();
+  await enter("1111", "one-try");
+  await server.context.db.deleteFrom("keptReplies").execute();
+  expect((await enter("1111", "one-try")).body.message).toBe("Wrong code. 4 tries left.");
+  expect((await enter("1111", "next-try")).body.message).toBe("Wrong code. 3 tries left.");
+});

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { CARRYING_STATES, messages, travelerShareCents } from "@tagalong/contract";
 
 import type { DeliveryRow, Transaction } from "@server/adapters/database";
@@ -55,15 +57,18 @@ export async function handOver(
   id: string,
   userId: string,
   { code, photoUrl }: { code: string; photoUrl: string },
+  tryId: string = randomUUID(),
 ): Promise<DeliveryRow> {
   // A wrong code is refused after the commit, so that its count stands.
   const result = await context.db.transaction().execute(async (tx) => {
     const row = await lockCarried(tx, id, userId);
     if (row.state === "delivered") return row;
     if (!CARRYING_STATES.includes(row.state)) throw wrongState(row.state);
-    if (codeAttemptsLeft(row) === 0) return row;
+    if (codeAttemptsLeft(row) === 0 || row.lastWrongTryId === tryId) return row;
     const [dropoffPhotoId] = await ownPhotoIds(tx, userId, "photoUrl", [photoUrl]);
-    if (code !== row.handoverCode) return updateDelivery(tx, row, { wrongCodes: row.wrongCodes + 1 });
+    if (code !== row.handoverCode) {
+      return updateDelivery(tx, row, { wrongCodes: row.wrongCodes + 1, lastWrongTryId: tryId });
+    }
 
     const now = context.clock.now();
     const delivered = await move(tx, now, await depart(tx, now, row), "deliver", "traveler", {

@@ -61,8 +61,8 @@ export function deliveryRoutes(api: Api, context: Context): void {
   api.route(pickUpDelivery, ({ viewer, params, body }) =>
     show(viewer, pickUp(context, params.id, viewer.id, body.photoUrl)),
   );
-  api.route(handOverDelivery, ({ viewer, params, body }) =>
-    show(viewer, handOver(context, params.id, viewer.id, body)),
+  api.route(handOverDelivery, ({ viewer, params, body, actionId }) =>
+    show(viewer, handOver(context, params.id, viewer.id, body, actionId)),
   );
   api.route(reportProblem, ({ viewer, params, body }) =>
     show(viewer, report(context, params.id, viewer.id, body.reason)),

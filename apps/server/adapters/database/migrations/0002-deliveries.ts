@@ -24,6 +24,7 @@ create table deliveries (
   fee_cents integer not null check (fee_cents > 0),
   handover_code text not null,
   wrong_codes integer not null default 0,
+  last_wrong_try_id uuid,
   tracking_token text not null unique,
   payment_id text,
   pickup_photo_id uuid,

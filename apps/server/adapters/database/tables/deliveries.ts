@@ -28,6 +28,8 @@ export interface DeliveryTables {
     feeCents: number;
     handoverCode: string;
     wrongCodes: Generated<number>;
+    /** The call that was last counted in `wrongCodes`, so that a repeat of it is not. */
+    lastWrongTryId: string | null;
     trackingToken: string;
     paymentId: string | null;
     pickupPhotoId: string | null;
