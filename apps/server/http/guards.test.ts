@@ -2,7 +2,7 @@ import { gunzipSync } from "node:zlib";
 
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 
-import { getMe, requestCode } from "@tagalong/contract";
+import { getMe, requestCode, searchPlaces } from "@tagalong/contract";
 
 import { createLog } from "@server/adapters/log";
 import { readSettings } from "@server/settings";
@@ -11,6 +11,7 @@ import { createTestClient } from "@server/testing/client";
 
 import { buildApp } from "./build-app";
 import { MAX_JSON_BYTES, MAX_JSON_DEPTH } from "./json-body";
+import { MAX_LATE } from "./overload";
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -72,6 +73,23 @@ test("an overloaded server refuses at once, stays healthy, and recovers", async 
   for (const release of held) release();
   await Promise.all(slow);
   expect((await client.attempt(getMe)).status).toBe(401);
+});
+
+test("a server with many late requests refuses more, though it is below its count", async () => {
+  const held = [];
+  const places = { search: () => new Promise((resolve) => held.push(() => resolve([]))) };
+  const app = await appWith({}, { maps: { ...server.context.maps, places } });
+  const client = createTestClient(app, (await server.signUp()).tokens);
+  const slow = Array.from({ length: MAX_LATE }, () => client.call(searchPlaces, { query: { q: "cafe" } }));
+  await vi.waitUntil(() => held.length === MAX_LATE, 60_000);
+
+  const aMinuteOn = vi.spyOn(performance, "now").mockReturnValue(performance.now() + 60_000);
+  const refused = await client.attempt(getMe).finally(() => aMinuteOn.mockRestore());
+  expect(refused.body.code).toBe("busy");
+
+  for (const release of held) release();
+  await Promise.all(slow);
+  expect((await client.attempt(getMe)).status).toBe(200);
 });
 
 describe("a body", () => {

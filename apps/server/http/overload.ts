@@ -1,32 +1,50 @@
 import type { FastifyInstance } from "fastify";
 
+import { SECOND } from "@tagalong/contract";
+
 import { ApiError } from "@server/lib/errors";
 
 /** Of photos that have arrived and wait to be encoded. */
 const MAX_UPLOAD_BYTES_HELD = 128 * 1024 * 1024;
+const LATE_AFTER_MS = 10 * SECOND;
+/** A few slow calls are no queue; this many are. */
+export const MAX_LATE = 50;
 
 /**
- * Refuses at once while `max` handlers are at work, where a queue would only make every answer late. Handlers are
- * counted and not connections, so that slow uploads cannot use up the room.
+ * Refuses at once while `max` handlers are at work, or many are late, where a queue would only make every answer
+ * later. Handlers are counted and not connections, so that slow uploads cannot use up the room.
  */
 export function shedOverload(app: FastifyInstance, max: number): void {
   const busy = new ApiError(503, "busy", "The server is busy. Try again in a moment.");
-  let working = 0;
+  /** Oldest first. */
+  const working = new Set<{ startedAt: number }>();
   let bytesHeld = 0;
 
-  app.addHook("onRequest", (_request, _reply, done) => done(working >= max ? busy : undefined));
+  function isFull(): boolean {
+    if (working.size >= max) return true;
+    const lateIfBefore = performance.now() - LATE_AFTER_MS;
+    let late = 0;
+    for (const { startedAt } of working) {
+      if (startedAt > lateIfBefore) break;
+      late += 1;
+    }
+    return late >= MAX_LATE;
+  }
+
+  app.addHook("onRequest", (_request, _reply, done) => done(isFull() ? busy : undefined));
 
   app.addHook("onRoute", (route) => {
     const { handler } = route;
     route.handler = function (request, reply) {
       const bytes = Buffer.isBuffer(request.body) ? request.body.length : 0;
-      if (working >= max || bytesHeld + bytes > MAX_UPLOAD_BYTES_HELD) throw busy;
+      if (working.size >= max || bytesHeld + bytes > MAX_UPLOAD_BYTES_HELD) throw busy;
       const answer = handler.call(this, request, reply);
       if (!(answer instanceof Promise)) return answer;
-      working += 1;
+      const work = { startedAt: performance.now() };
+      working.add(work);
       bytesHeld += bytes;
       return answer.finally(() => {
-        working -= 1;
+        working.delete(work);
         bytesHeld -= bytes;
       });
     };
