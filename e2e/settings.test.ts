@@ -4,7 +4,7 @@ import { EARNING_HOLD_MS, getDelivery, getMe, setPayoutMethod } from "@tagalong/
 
 import { deliveryIn } from "@server/testing";
 
-import { inspect, see, setUpApp, tap, type } from "./support";
+import { inspect, see, setOffline, setUpApp, tap, type } from "./support";
 
 const app = setUpApp();
 const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
@@ -46,7 +46,22 @@ test("signing out warns of a trip under way, and leaves nothing of the account o
   await tap(page, "Sign out");
   await page.waitForURL(/sign-in/);
   await expect.poll(() => stored(page)).not.toMatch(new RegExp(`Unsent words|Box of books|tracking/|tokens|${id}`));
-  expect((await traveler.attempt(getMe)).status).toBe(401);
+  await expect.poll(async () => (await traveler.attempt(getMe)).status).toBe(401);
+});
+
+test("a sign-out made offline ends the session on the server once the connection is back", async () => {
+  const user = await app.server.signUp();
+  const page = await app.open(user, "settings");
+  await tap(page, "Sign out");
+  await setOffline(page, true);
+  await see(page, "Sign out?");
+  await tap(page, "Sign out");
+  await see(page, "E-mail or phone");
+  expect((await user.attempt(getMe)).status).toBe(200);
+
+  await setOffline(page, false);
+  await expect.poll(async () => (await user.attempt(getMe)).status).toBe(401);
+  await expect.poll(() => stored(page)).not.toContain(user.tokens.refreshToken);
 });
 
 test("a balance that cannot be paid out is given up only by an explicit choice", async () => {

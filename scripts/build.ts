@@ -10,7 +10,7 @@ import zlib from "node:zlib";
 import { build } from "esbuild";
 
 import { buildRecipientPage } from "./build-recipient-page";
-import { iconFontFor } from "./icon-font";
+import { iconsFor } from "./icon-font";
 
 const root = path.resolve(import.meta.dirname, "..");
 const at = (...parts: string[]) => path.join(root, ...parts);
@@ -78,7 +78,10 @@ async function buildWebApp(): Promise<void> {
   await cp(resolve(`maplibre-gl/dist/${MAP_WORKER}`), path.join(staging, MAP_WORKER));
   const files = (await readdir(staging, { recursive: true })).map((file) => path.join(staging, file));
   const scripts = await Promise.all(files.filter((file) => file.endsWith(".js")).map((file) => readFile(file, "utf8")));
-  await writeFile(path.join(staging, "icons.woff2"), await iconFontFor(scripts));
+  const { font, rules } = await iconsFor(scripts);
+  const page = path.join(staging, "index.html");
+  await writeFile(path.join(staging, "icons.woff2"), font);
+  await writeFile(page, (await readFile(page, "utf8")).replace("</head>", `<style>${rules}</style></head>`));
   await Promise.all(files.filter((file) => /\.(m?js|css|html)$/.test(file)).map(precompress));
   await rm(at("dist/web"), { recursive: true, force: true });
   await mkdir(at("dist"), { recursive: true });

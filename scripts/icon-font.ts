@@ -6,19 +6,16 @@ import subsetFont from "subset-font";
 const require = createRequire(import.meta.url);
 const ICONS = "@expo/vector-icons/build/vendor/react-native-vector-icons";
 
-// A quoted word, unless it is a key of the glyph map itself.
-const QUOTED_NAME = /["'`]([a-z][a-z\d-]*)(?=["'`](?!:\d))/g;
+const QUOTED_NAME = /["'`]([a-z][a-z\d-]*)(?=["'`])/g;
 
-/** The icon font, cut down to the icons that the scripts name, each with its outlined form. */
-export async function iconFontFor(scripts: string[]): Promise<Buffer> {
-  const glyphs: Record<string, unknown> = require(`${ICONS}/glyphmaps/MaterialCommunityIcons.json`);
-  const names = new Set([
-    "help",
-    ...scripts.flatMap((script) => [...script.matchAll(QUOTED_NAME)].map(([, name]) => name!)),
-  ]);
-  const codePoints = [...names]
-    .flatMap((name) => [glyphs[name], glyphs[`${name}-outline`]])
-    .filter((code) => typeof code === "number");
-  const font = await readFile(require.resolve(`${ICONS}/Fonts/MaterialCommunityIcons.ttf`));
-  return subsetFont(font, String.fromCodePoint(...codePoints), { targetFormat: "woff2" });
+/** The icons that the scripts name, each with its outlined form: a cut-down font, and the rules that draw from it. */
+export async function iconsFor(scripts: string[]): Promise<{ font: Buffer; rules: string }> {
+  const glyphs: Record<string, number> = require(`${ICONS}/glyphmaps/MaterialCommunityIcons.json`);
+  const quoted = new Set(scripts.flatMap((script) => [...script.matchAll(QUOTED_NAME)].map(([, name]) => name)));
+  const used = Object.entries(glyphs).filter(([name]) => quoted.has(name) || quoted.has(name.replace(/-outline$/, "")));
+  const whole = await readFile(require.resolve(`${ICONS}/Fonts/MaterialCommunityIcons.ttf`));
+  return {
+    font: await subsetFont(whole, String.fromCodePoint(...used.map(([, code]) => code)), { targetFormat: "woff2" }),
+    rules: used.map(([name, code]) => `[data-icon="${name}"]::before{content:"\\${code.toString(16)}"}`).join(""),
+  };
 }

@@ -13,6 +13,7 @@ import { PaperIcon } from "@/components/ui/paper-icon";
 import { Viewfinder } from "@/components/ui/photo/viewfinder";
 import { Splash } from "@/components/ui/splash";
 import { Toasts } from "@/components/ui/toasts";
+import { useOwedSignOuts } from "@/features/auth";
 
 import "@/lib/launch";
 
@@ -44,6 +45,7 @@ export function Root() {
   useEffect(() => void restoreSession(), []);
   useEffect(() => watchNetwork(), []);
   useEffect(() => watchAppFocus(), []);
+  useOwedSignOuts();
 
   return (
     <SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>

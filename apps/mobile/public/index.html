@@ -28,6 +28,17 @@
       #root {
         display: flex;
       }
+      #root:empty::before {
+        content: "Tagalong";
+        flex: 1;
+        align-content: center;
+        background: light-dark(#0b57c2, #12305e);
+        color: white;
+        font:
+          600 28px system-ui,
+          sans-serif;
+        text-align: center;
+      }
     </style>
   </head>
   <body>

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
+import { GlidingView, useGlide } from "@/lib/glide";
 import { column, space, useAppTheme } from "@/lib/theme";
 
 import { MapCanvas } from "./map-canvas";
@@ -34,18 +34,17 @@ export function MapSheet({ map, rest, onRest, head, children }: MapSheetProps) {
   const heights = { low: headHeight, half: Math.round(frame.height * 0.56), full: frame.height };
   const resting = heights[rest];
 
-  const height = useSharedValue(0);
-  const sized = useAnimatedStyle(() => ({ height: height.get() }));
-  useEffect(() => height.set(withTiming(resting, { duration: 220 })), [height, resting]);
+  const { style: sized, jump, ease } = useGlide("height", 0);
+  useEffect(() => ease(resting), [ease, resting]);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-8, 8])
-    .onUpdate(({ translationY }) => height.set(Math.max(heights.low, Math.min(heights.full, resting - translationY))))
+    .onUpdate(({ translationY }) => jump(Math.max(heights.low, Math.min(heights.full, resting - translationY))))
     .onEnd(({ translationY, velocityY }) => {
       const gap = (candidate: SheetRest) => Math.abs(heights[candidate] - (resting - translationY - velocityY * FLICK));
       const nearest = RESTS.reduce((best, candidate) => (gap(candidate) < gap(best) ? candidate : best));
-      height.set(withTiming(heights[nearest]));
+      ease(heights[nearest]);
       onRest(nearest);
     });
 
@@ -62,7 +61,7 @@ export function MapSheet({ map, rest, onRest, head, children }: MapSheetProps) {
           {children}
         </View>
       ) : (
-        <Animated.View style={[styles.sheet, surface, rest !== "full" && styles.rounded, sized]}>
+        <GlidingView style={[styles.sheet, surface, rest !== "full" && styles.rounded, sized]}>
           <GestureDetector gesture={drag}>
             <View
               collapsable={false}
@@ -81,7 +80,7 @@ export function MapSheet({ map, rest, onRest, head, children }: MapSheetProps) {
             </View>
           </GestureDetector>
           <View style={styles.fill}>{children}</View>
-        </Animated.View>
+        </GlidingView>
       )}
     </View>
   );

@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.page,
     paddingVertical: space.md,
   },
-  slot: { flexGrow: 1, flexBasis: "40%" },
+  slot: { flexGrow: 1, flexBasis: "40%", minWidth: "auto" },
   stacked: { flexBasis: "100%" },
 });

@@ -2,12 +2,12 @@ import { type ReactNode, useEffect } from "react";
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { IconButton, Portal, Text } from "react-native-paper";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIsFocused } from "@react-navigation/native";
 
 import { wasJustAnswered } from "@/lib/confirm";
+import { GlidingView, useGlide } from "@/lib/glide";
 import { useOverlay } from "@/lib/overlay";
 import { MIN_TARGET, column, space, useAppTheme } from "@/lib/theme";
 
@@ -24,17 +24,16 @@ const DISMISS_DRAG = 90;
 function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(240);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withTiming(0, { duration: 200 })), [offset]);
+  const { style: slide, jump, ease } = useGlide("offset", 240);
+  useEffect(() => ease(0), [ease]);
 
   const overlay = useOverlay(onDismiss);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => jump(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      offset.set(withTiming(0));
+      ease(0);
       if (translationY > DISMISS_DRAG) onDismiss();
     });
 
@@ -49,7 +48,7 @@ function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
         onPress={() => wasJustAnswered() || onDismiss()}
         style={StyleSheet.absoluteFill}
       />
-      <Animated.View
+      <GlidingView
         ref={overlay}
         tabIndex={-1}
         role="dialog"
@@ -72,7 +71,7 @@ function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
           {children}
         </ScrollView>
         {footer}
-      </Animated.View>
+      </GlidingView>
     </KeyboardAvoidingView>
   );
 }

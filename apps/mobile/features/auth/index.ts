@@ -1,5 +1,5 @@
 export { meKey, useKeepMeFresh } from "./api/get-me";
-export { useSignOut } from "./api/sign-out";
+export { useOwedSignOuts, useSignOut } from "./api/sign-out";
 export { useUpdateMe } from "./api/update-me";
 export { EditProfile, ProfileSetup } from "./components/profile-form";
 export { RoleToggle } from "./components/role-toggle";

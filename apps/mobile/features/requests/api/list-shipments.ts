@@ -14,6 +14,6 @@ export function useShipments(group?: DeliveryGroup) {
       call(listDeliveries, { query: { role: "shipper", group, cursor }, signal }),
     ),
     subscribed,
-    refetchInterval: ({ state }) => Boolean(state.data?.pages[0]?.items.length) && refetchInterval,
+    refetchInterval: (query) => Boolean(query.state.data?.pages[0]?.items.length) && refetchInterval(query),
   });
 }
