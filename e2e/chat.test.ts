@@ -13,14 +13,12 @@ import {
 
 import { deliveryIn, signUpTraveler } from "@server/testing";
 
-import { inspect, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
+import { inspect, returnToApp, see, seeGone, setOffline, setUpApp, tap, type } from "./support";
 
 const app = setUpApp();
 const say = (user, params, body) => user.call(sendMessage, { params, body: { body } });
 const stored = async (user, params) => (await user.call(listMessages, { params })).items.map(({ body }) => body);
 const bubbles = (page, words) => page.getByRole("article").filter({ hasText: words });
-/** Saves waiting for the next poll. */
-const returnToApp = (page) => page.evaluate(() => window.dispatchEvent(new Event("visibilitychange")));
 
 async function write(page, words) {
   await type(page, "Message", words);

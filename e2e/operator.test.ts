@@ -6,7 +6,7 @@ import { HOUR, getReceipt } from "@tagalong/contract";
 
 import { deliveryIn } from "@server/testing";
 
-import { inspect, see, setUpApp, tap, type } from "./support";
+import { inspect, returnToApp, see, setUpApp, tap, type } from "./support";
 
 const email = "operator@example.com";
 const app = setUpApp({ settings: { OPERATORS: email } });
@@ -93,4 +93,13 @@ test("a stuck charge is tried again and written off, the audit passes, and the j
   const csv = await readFile(await download.path(), "utf8");
   expect(csv).toContain(id);
   expect(csv).not.toMatch(/,"?=1\+1/);
+});
+
+test("a new dispute is announced, and its notice opens the desk", async () => {
+  const page = await app.open(operator, "profile");
+  await see(page, "Operator's desk");
+  await deliveryIn(app.server, "disputed", { terms: { itemTitle: "Cracked vase" } });
+  await returnToApp(page);
+  await page.getByRole("link", { name: /New dispute/ }).click();
+  await page.getByRole("button", { name: /Cracked vase/ }).waitFor();
 });

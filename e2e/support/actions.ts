@@ -49,3 +49,6 @@ export async function screenshot(page: Page, name: string): Promise<void> {
     await page.screenshot({ path: path.join(folder, `${name}-${colorScheme}.png`) });
   }
 }
+
+/** Saves waiting for the next poll. */
+export const returnToApp = (page: Page) => page.evaluate(() => window.dispatchEvent(new Event("visibilitychange")));
