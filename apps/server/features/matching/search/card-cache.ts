@@ -1,15 +1,18 @@
 import { LRUCache } from "lru-cache";
 
-import type { Delivery, Person } from "@tagalong/contract";
+import type { Delivery, Person, Place } from "@tagalong/contract";
 
 import type { Database } from "@server/adapters/database";
 import { batched } from "@server/lib/batch";
 
 import { readCards } from "./card-rows";
 
-const MAX_CARDS = 50_000;
+const MAX_CARDS = 30_000;
 // Swapping in every card that is read keeps the garbage collector busy for nothing. One in demand soon gets its turn.
 const READS_PER_SWAP = 8;
+
+// An object made by adding to a spread gets a hidden class of its own, which is larger than the object.
+const compact = ({ lat, lng, label }: Place): Place => ({ lat, lng, label });
 
 export type Cards = ReadonlyMap<string, Delivery>;
 
@@ -65,7 +68,7 @@ export class CardCache {
   }
 
   private keepWith(shipper: Person, job: Delivery): Delivery {
-    const card = { ...job, shipperId: shipper.id, shipper };
+    const card = { ...job, shipperId: shipper.id, shipper, pickup: compact(job.pickup), dropoff: compact(job.dropoff) };
     this.jobs.set(card.id, card);
     return card;
   }
