@@ -3,39 +3,21 @@ import { gzipSync } from "node:zlib";
 
 import { beforeAll, expect, test } from "vitest";
 
-import { createReview } from "@tagalong/contract";
-
-import { deliveryIn } from "@server/testing";
-
 import { paths } from "../apps/mobile/lib/paths";
 import { accessibilityFaults, screenshot, setUpApp, tap } from "./support";
+import { PHONE } from "./support/browser";
+import { doubleText, layoutFaults } from "./support/layout";
+import { OPERATOR, SCREENS, fillEveryScreen } from "./support/screens";
 
-const app = setUpApp({ settings: { OPERATORS: "operator@example.com" } });
-const { Tabs, ...stacked } = paths.screens;
-const screens = Object.entries({ ...Tabs.screens, ...stacked });
+const app = setUpApp({ settings: { OPERATORS: OPERATOR } });
+const SMALLEST = { width: 320, height: 568 };
+const DESKTOP = { width: 1280, height: 800 };
 
 let user;
-/** The parameters of each screen that takes some. */
-let parameters;
+let urls;
 
 beforeAll(async () => {
-  user = await app.server.signUp({
-    email: "operator@example.com",
-    displayName: "Sample Person With A Rather Long Name",
-  });
-  const { id, traveler } = await deliveryIn(app.server, "delivered", { shipper: user });
-  const review = await traveler.call(createReview, { params: { id }, body: { stars: 4 } });
-  parameters = {
-    DeliveryDetail: { id },
-    Chat: { id },
-    Review: { id },
-    Reply: { id: review.id },
-    JobDetail: await deliveryIn(app.server, "open"),
-    PublicProfile: traveler,
-    Report: { kind: "user", id: traveler.id },
-    Sanction: { kind: "user", id: traveler.id },
-    OperatorCase: await deliveryIn(app.server, "disputed"),
-  };
+  ({ user, urls } = await fillEveryScreen(app.server));
 });
 
 async function settled(page) {
@@ -46,16 +28,45 @@ async function settled(page) {
     .waitFor({ state: "hidden" });
 }
 
-test.each(screens)("%s opens from its URL at 320 px, passes axe, and leads back", async (name, pattern) => {
-  const path = (pattern.path ?? pattern).replace(/:(\w+)/g, (_, key) => parameters[name][key] ?? parameters[name].id);
-  const page = await app.open(user, path, { viewport: { width: 320, height: 568 } });
-  await settled(page);
-  await screenshot(page, `cold-${name}`);
-  expect(new URL(page.url()).pathname).toBe(`/app/${path}`);
-  expect(await accessibilityFaults(page)).toEqual([]);
-  if (name in stacked) {
-    await tap(page, "Back");
-    await page.waitForURL("**/app/home");
+/** Lists and sheets measure themselves again a frame after the window changes. */
+async function expectToFit(page, viewport) {
+  await page.setViewportSize(viewport);
+  await expect.poll(() => layoutFaults(page), { message: `at ${viewport.width} px`, timeout: 10_000 }).toEqual([]);
+}
+
+test.each(SCREENS)(
+  "%s opens from its URL at 320 px, passes axe, fits any window and text size, and leads back",
+  async (name) => {
+    const path = urls[name];
+    const page = await app.open(user, path, { viewport: SMALLEST });
+    await settled(page);
+    await screenshot(page, `cold-${name}`);
+    expect(new URL(page.url()).pathname).toBe(`/app/${path}`);
+    expect(await accessibilityFaults(page)).toEqual([]);
+    await expectToFit(page, SMALLEST);
+    await expectToFit(page, DESKTOP);
+    await expectToFit(page, PHONE);
+    await doubleText(page);
+    await expectToFit(page, PHONE);
+    if (name in paths.screens) {
+      await tap(page, "Back");
+      await page.waitForURL("**/app/home");
+    }
+  },
+);
+
+test("Tab stays inside a sheet and inside a dialog over it, both ways round", async () => {
+  const page = await app.open(await app.server.signUp(), "settings");
+  for (const ownButton of ["Close", "Delete"]) {
+    await tap(page, "Delete account");
+    await page.getByRole("button", { name: ownButton, exact: true }).waitFor();
+    const visited = new Set();
+    for (const key of [...Array(6).fill("Tab"), ...Array(6).fill("Shift+Tab")]) {
+      await page.keyboard.press(key);
+      const focused = page.getByRole("dialog").last().locator(":focus");
+      visited.add(await focused.evaluate((element) => element.ariaLabel));
+    }
+    expect([...visited]).toContain(ownButton);
   }
 });
 

@@ -1,4 +1,4 @@
-import { Suspense, lazy, useEffect } from "react";
+import { Suspense, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -23,9 +23,7 @@ import { restoreSession, useSession } from "@/lib/session";
 import { darkTheme, lightTheme } from "@/lib/theme";
 
 import { EntryStack } from "./entry-stack";
-
-// On the web this is a script of its own, which the sign-in screen does not wait for.
-const SignedIn = lazy(async () => ({ default: (await import("./signed-in")).SignedIn }));
+import { SignedIn } from "./signed-in-script";
 
 function Gate() {
   const { isRestored, user } = useSession();

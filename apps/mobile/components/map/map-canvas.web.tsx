@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Text } from "react-native-paper";
+import { ActivityIndicator, Text } from "react-native-paper";
 
 import { useMapInfo } from "@/hooks/use-map-info";
 import { useIsOnline } from "@/lib/network";
@@ -42,7 +42,10 @@ export function MapCanvas(props: MapCanvasProps) {
   const offMap = view && info?.bounds && !overlap(view, info.bounds);
   return (
     <MapFrame style={style} onLayout={onLayout}>
-      <div ref={container} style={{ position: "absolute", inset: 0, zIndex: 0, color: "#191C21" }} />
+      <div ref={container} style={{ position: "absolute", inset: 0, zIndex: 0, color: colors.onSurface }} />
+      {!scene && !failure && (
+        <ActivityIndicator aria-hidden style={[styles.waiting, { marginBottom: insets?.bottom }]} />
+      )}
       {scene && pins.map((pin) => <MaplibrePin key={pin.id} scene={scene} pin={pin} />)}
       {offMap && (
         <Text
@@ -58,5 +61,6 @@ export function MapCanvas(props: MapCanvasProps) {
 }
 
 const styles = StyleSheet.create({
+  waiting: { flex: 1 },
   note: { position: "absolute", left: 8, paddingHorizontal: 10, paddingVertical: 4, borderRadius: 12 },
 });

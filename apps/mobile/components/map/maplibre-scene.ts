@@ -3,6 +3,7 @@ import { AttributionControl, type GeoJSONSource, type LngLat, Map, Marker, setWo
 import type { Point } from "@tagalong/contract";
 
 import "maplibre-gl/dist/maplibre-gl.css";
+import "./credit.css";
 
 import { areaOutline } from "./area-outline";
 import { type Extent, toPosition, unwrapped } from "./extent";
@@ -77,8 +78,6 @@ export function openScene(container: HTMLElement, { onPress, onRest }: SceneEven
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.addControl(new AttributionControl({ compact: false }), "bottom-right");
-  // MapLibre's half-clear ground is too faint for the credit over a dark map.
-  container.querySelector<HTMLElement>(".maplibregl-ctrl-attrib")?.style.setProperty("background", "#FFFFFFD9");
 
   const overlays = { area: collectionOf([]), lines: collectionOf([]) };
   const draw = (source: keyof typeof overlays, features: GeoJSON.Feature[]): void => {

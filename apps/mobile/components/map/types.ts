@@ -10,7 +10,7 @@ export interface MapPin {
   kind: PinKind;
   /** Read by screen readers. */
   label: string;
-  /** A number or a price, shown in place of the icon. */
+  /** A number or a price, shown in place of the icon. A job without one is a dot. */
   text?: string;
   selected?: boolean;
   onPress?: () => void;

@@ -28,10 +28,11 @@ const styles = StyleSheet.create({
     ...column,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "center",
     gap: space.gap,
     paddingHorizontal: space.page,
     paddingVertical: space.md,
   },
-  slot: { flexGrow: 1, flexBasis: "40%", minWidth: "auto" },
+  slot: { flexGrow: 1, flexBasis: "40%", minWidth: "auto", maxWidth: "100%" },
   stacked: { flexBasis: "100%" },
 });

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { useFieldInView } from "@/lib/field-in-view";
 import { HEADER_HEIGHT, column, space, useAppTheme } from "@/lib/theme";
 
 interface ScreenProps {
@@ -41,11 +42,13 @@ export function ScrollScreen({ children, onRefresh, newsKey, ...frame }: ScrollS
   const insets = useSafeAreaInsets();
   const refresh = usePullToRefresh(onRefresh);
   const page = useRef<ScrollView>(null);
+  const fieldInView = useFieldInView(page);
   useEffect(() => void page.current?.scrollTo({ y: 0 }), [newsKey]);
   return (
     <Screen {...frame}>
       <ScrollView
         ref={page}
+        {...fieldInView}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refresh} />}

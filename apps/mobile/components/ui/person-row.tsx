@@ -37,7 +37,11 @@ export function PersonRow({ person, caption, right }: PersonRowProps) {
             <Text variant="titleSmall" numberOfLines={1}>
               {person.displayName}
             </Text>
-            {caption ? <QuietText variant="bodySmall">{caption}</QuietText> : null}
+            {caption ? (
+              <QuietText variant="bodySmall" maxFontSizeMultiplier={1.5}>
+                {caption}
+              </QuietText>
+            ) : null}
           </View>
         </View>
       </TouchableRipple>

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: space.gap,
-    paddingHorizontal: 20,
+    paddingHorizontal: space.page,
     paddingVertical: space.xs,
   },
   large: { minHeight: 54 },

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { IconButton, Portal, Text } from "react-native-paper";
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsFocused } from "@react-navigation/native";
 
 import { wasJustAnswered } from "@/lib/confirm";
+import { useFieldInView } from "@/lib/field-in-view";
 import { GlidingView, useGlide } from "@/lib/glide";
 import { useOverlay } from "@/lib/overlay";
 import { MIN_TARGET, column, space, useAppTheme } from "@/lib/theme";
@@ -28,6 +29,8 @@ function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
   useEffect(() => ease(0), [ease]);
 
   const overlay = useOverlay(onDismiss);
+  const page = useRef<ScrollView>(null);
+  const fieldInView = useFieldInView(page);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -54,7 +57,7 @@ function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
         role="dialog"
         aria-modal
         aria-label={title}
-        style={[styles.sheet, { backgroundColor: colors.background }, slide]}
+        style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.outlineVariant }, slide]}
       >
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.head}>
@@ -65,6 +68,8 @@ function OpenSheet({ title, onDismiss, children, footer }: SheetProps) {
           </View>
         </GestureDetector>
         <ScrollView
+          ref={page}
+          {...fieldInView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && { paddingBottom: space.page + insets.bottom }]}
         >
@@ -94,6 +99,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
     overflow: "hidden",
     outlineWidth: 0,
     outlineStyle: "solid",

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 
-import { column, space, useAppTheme } from "@/lib/theme";
+import { MIN_TARGET, column, space, useAppTheme } from "@/lib/theme";
 
 import { CountBadge } from "./count-badge";
 
@@ -46,8 +46,8 @@ export function TopTabs<Value extends string>({ tabs, value, onChange }: TopTabs
 
 const styles = StyleSheet.create({
   rule: { borderBottomWidth: StyleSheet.hairlineWidth },
-  tabs: { ...column, flexDirection: "row" },
-  tab: { flex: 1 },
+  tabs: { ...column, flexDirection: "row", flexWrap: "wrap" },
+  tab: { flexGrow: 1, minWidth: MIN_TARGET },
   content: {
     minHeight: 48,
     flexDirection: "row",
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     borderBottomWidth: 3,
     paddingTop: 3,
+    paddingHorizontal: space.gap,
   },
 });

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, TextInput, type TextInputKeyPressEvent, View } from "react-native";
+import { StyleSheet, TextInput, type TextInputKeyPressEvent, View, useWindowDimensions } from "react-native";
 import { IconButton } from "react-native-paper";
 
 import { messageInput } from "@tagalong/contract";
@@ -11,10 +11,12 @@ import { space, useAppTheme } from "@/lib/theme";
 import { keepDraft, useOutbox } from "../outbox";
 
 const ONE_LINE = 48;
+const LINE_HEIGHT = 22;
 const MAX_HEIGHT = 132;
 
 export function Composer({ deliveryId, onSend }: { deliveryId: string; onSend: (body: string) => void }) {
   const { colors, fonts } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const draft = useOutbox(({ drafts }) => drafts[deliveryId] ?? "");
   const [height, setHeight] = useState(ONE_LINE);
   const { data, error } = messageInput.safeParse({ body: draft });
@@ -56,7 +58,7 @@ export function Composer({ deliveryId, onSend }: { deliveryId: string; onSend: (
                 outlineColor: colors.primary,
                 fontFamily: fonts.bodyLarge.fontFamily,
               },
-              { height: draft ? height : ONE_LINE },
+              { height: draft ? height : ONE_LINE + LINE_HEIGHT * (fontScale - 1) },
             ]}
           />
           <IconButton
@@ -86,7 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.page,
     paddingVertical: 13,
     fontSize: 16,
-    lineHeight: 22,
+    lineHeight: LINE_HEIGHT,
   },
   send: { margin: 0, width: ONE_LINE, height: ONE_LINE, borderRadius: 24 },
 });

@@ -51,7 +51,13 @@ export function Status({ delivery, progress }: { delivery: DeliveryDetail; progr
   return (
     <View style={styles.status}>
       <View style={styles.head}>
-        <Text variant="titleLarge" role="heading" aria-live="polite" style={styles.headline}>
+        <Text
+          variant="titleLarge"
+          role="heading"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.5}
+          style={styles.headline}
+        >
           {headline}
         </Text>
         <StateChip state={delivery.state} />

@@ -38,7 +38,7 @@ export function StopCard({ kind, place, caption, children, onPress, buttons }: S
           {caption}
         </Text>
       </View>
-      <Text variant="titleLarge" selectable={!onPress}>
+      <Text variant="titleLarge" selectable={!onPress} maxFontSizeMultiplier={1.5}>
         {place.label}
       </Text>
       {children}

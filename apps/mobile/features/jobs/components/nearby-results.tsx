@@ -10,6 +10,7 @@ import { column, space } from "@/lib/theme";
 import { useNearbyJobs } from "../api/search-nearby";
 import { countJobs } from "../job-filters";
 import { changeNearbySearch, useNearbySearch } from "../nearby-search";
+import { jobsWithRoom } from "../priced-pins";
 import { NearbyJobCard, NearbyList } from "./nearby-list";
 
 const FEW_JOBS = 5;
@@ -53,11 +54,14 @@ export function NearbyResults({ center, isOwnPosition }: { center: Point; isOwnP
     );
   }
 
+  const isCrowded = (jobs?.length ?? 0) > FEW_JOBS;
+  const pinned = (jobs ?? []).slice(0, MAX_JOB_PINS);
+  const priced = isCrowded ? jobsWithRoom(pinned, center) : new Set(pinned);
   const jobPin = (job: NearbyJob): MapPin => ({
     id: job.id,
     kind: "job",
     point: job.pickup,
-    text: `$${Math.floor(job.earningCents / 100)}`,
+    text: priced.has(job) || job === chosen ? `$${Math.floor(job.earningCents / 100)}` : undefined,
     label: `${job.itemTitle}, earn ${formatCents(job.earningCents)}`,
     selected: job === chosen,
     onPress: () => {
@@ -69,12 +73,11 @@ export function NearbyResults({ center, isOwnPosition }: { center: Point; isOwnP
     isOwnPosition
       ? { id: "you", kind: "traveler", point: center, label: "Your position" }
       : { id: "center", kind: "start", point: center, label: "Centre of the search" },
-    ...(jobs ?? []).slice(0, MAX_JOB_PINS).map(jobPin),
+    ...pinned.map(jobPin),
   ];
   if (chosen) pins.push({ id: "dropoff", kind: "dropoff", point: chosen.dropoff, label: "Its drop-off" });
 
   // Many jobs are framed by themselves, so that their pins spread out; a few show within the whole radius.
-  const isCrowded = (jobs?.length ?? 0) > FEW_JOBS;
   const overview = isCrowded ? pins.map(({ point }) => point) : cornersOf(extentOf([center], radiusKm * 0.8));
 
   return (

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Divider, Text } from "react-native-paper";
 
 import type { Profile, Role } from "@tagalong/contract";
@@ -9,9 +9,12 @@ import { space } from "@/lib/theme";
 
 import { StarSpread } from "./star-spread";
 
+const FIGURE_WIDTH = 72;
+
 function Figure({ value, label }: { value: string; label: string }) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View accessible style={styles.cell}>
+    <View accessible style={[styles.figure, { flexBasis: FIGURE_WIDTH * fontScale }]}>
       <Text variant="titleLarge">{value}</Text>
       <QuietText variant="bodySmall">{label}</QuietText>
     </View>
@@ -65,7 +68,8 @@ export function Reputation({ profile }: { profile: Profile }) {
 
 const styles = StyleSheet.create({
   rule: { marginVertical: space.xs },
-  row: { flexDirection: "row", gap: space.gap },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.gap },
+  figure: { flexGrow: 1, minWidth: "auto" },
   cell: { flex: 1 },
   role: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.gap },
 });

@@ -1,0 +1,87 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { KeyboardAvoidingView, RefreshControl, TextInput } from "react-native";
+
+import { getStateFromPath } from "@react-navigation/native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
+
+import { rootNavigator } from "@/lib/navigation";
+import { paths } from "@/lib/paths";
+import { queryClient } from "@/lib/react-query";
+import { startSession } from "@/lib/session";
+import { connectToServer } from "@/testing/real-server";
+
+import { Root } from "./root";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  default: "Map",
+  Marker: "Pin",
+  Polygon: "Area",
+  Polyline: "Line",
+}));
+jest.mock("expo-secure-store/build/ExpoSecureStore", () => jest.requireActual("@/testing/keychain").keychain);
+jest.mock("expo-network", () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+jest.mock("@/components/ui/paper-icon", () => ({ PaperIcon: () => null }));
+// Alerts and tracking have tests of their own, with stand-ins for the system.
+jest.mock("./services", () => ({ Services: () => null }));
+jest.mock("@/lib/notifications", () => jest.requireActual("@/lib/notifications.web"));
+
+const { Tabs, ...stacked } = paths.screens;
+const FORMS = ["EditProfile", "NewRequest", "Chat", "Review", "Reply", "Report", "Sanction"];
+// These show nothing that a pull could renew.
+const WITHOUT_PULL = [...FORMS, "RouteSearch", "Settings"];
+const PATIENCE = { timeout: 30_000 };
+
+let server;
+const settled = () => waitFor(() => expect(queryClient.isFetching()).toBe(0), PATIENCE);
+
+/** The elements of a kind on the open screen, and not on those beneath it. */
+function onOpenScreen(type) {
+  const { key } = rootNavigator.getCurrentRoute();
+  return screen.UNSAFE_root.find(({ props }) => props.route?.key === key && props.screen).findAllByType(type);
+}
+
+beforeAll(async () => {
+  notifyManager.setNotifyFunction((notify) => void act(notify));
+  server = await connectToServer();
+  await startSession(server.session);
+});
+afterAll(async () => {
+  queryClient.clear();
+  await server.close();
+});
+
+test.each(Object.keys({ ...Tabs.screens, ...stacked }))(
+  "%s renders the server's data, keeps its fields above the keyboard, and renews on a pull",
+  async (name) => {
+    render(<Root />);
+    await waitFor(() => expect(rootNavigator.isReady()).toBe(true), PATIENCE);
+    await act(async () => rootNavigator.resetRoot(getStateFromPath(`/app/${server.urls[name]}`, paths)));
+    await settled();
+    await waitFor(() => expect(screen.queryAllByLabelText("Loading")).toHaveLength(0), PATIENCE);
+    expect(rootNavigator.getCurrentRoute().name).toBe(name);
+    expect(screen.queryByText(/^This (screen )?didn't/)).toBeNull();
+
+    const fields = onOpenScreen(TextInput);
+    const avoiding = onOpenScreen(KeyboardAvoidingView).flatMap((view) => view.findAllByType(TextInput));
+    expect(fields.length).toBeGreaterThanOrEqual(FORMS.includes(name) ? 1 : 0);
+    expect(fields.filter((field) => !avoiding.includes(field))).toHaveLength(0);
+
+    const pulls = onOpenScreen(RefreshControl);
+    expect(pulls).toHaveLength(WITHOUT_PULL.includes(name) ? 0 : 1);
+    for (const pull of pulls) {
+      const before = server.calls.length;
+      await act(() => pull.props.onRefresh());
+      expect(server.calls.length).toBeGreaterThan(before);
+    }
+  },
+);

@@ -1,0 +1,2 @@
+/** A browser brings the focused field into view by itself. */
+export const useFieldInView = (): object => ({});
