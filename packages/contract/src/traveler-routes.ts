@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { endpoint } from "./endpoint";
 import { sizeClassSchema } from "./fees";
-import { idParams, instant, instantInput, line, pageOf } from "./fields";
+import { idParams, instant, instantInput, line, pageOf, pageQuery } from "./fields";
 import { placeInput, placeSchema } from "./geometry";
 import { maxDetourKmInput, minFeeCentsInput, polylineInput, sizesInput } from "./matching";
 
@@ -58,7 +58,8 @@ export const saveTravelerRoute = endpoint({
 export const listTravelerRoutes = endpoint({
   method: "GET",
   path: "/traveler-routes",
-  summary: "All of the viewer's saved routes, newest first",
+  summary: "The viewer's saved routes, newest first",
+  query: pageQuery,
   reply: pageOf(travelerRouteSchema),
 });
 

@@ -15,6 +15,7 @@ import {
 
 import type { Context } from "@server/context";
 import type { Api } from "@server/http/api";
+import { pageOfAll } from "@server/lib/paging";
 
 import {
   changeRoute,
@@ -40,10 +41,9 @@ export function matchingRoutes(api: Api, context: Context): void {
   api.route(listRemainingStops, async ({ viewer }) => ({ items: await findRemainingStops(context, viewer.id) }));
 
   api.route(saveTravelerRoute, ({ viewer, actionId, body }) => saveRoute(context, viewer.id, actionId, body));
-  api.route(listTravelerRoutes, async ({ viewer }) => ({
-    items: await listSavedRoutes(context, viewer.id),
-    nextCursor: null,
-  }));
+  api.route(listTravelerRoutes, async ({ viewer, query }) =>
+    pageOfAll(await listSavedRoutes(context, viewer.id), query),
+  );
   api.route(getTravelerRoute, ({ viewer, params }) => getSavedRoute(context, viewer.id, params.id));
   api.route(changeTravelerRoute, ({ viewer, params, body }) => changeRoute(context, viewer.id, params.id, body));
   api.route(markTravelerRouteSeen, ({ viewer, params }) => markRouteSeen(context, viewer.id, params.id));

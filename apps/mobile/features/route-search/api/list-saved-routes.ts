@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { SECOND, listTravelerRoutes } from "@tagalong/contract";
+import { MAX_SAVED_ROUTES, SECOND, listTravelerRoutes } from "@tagalong/contract";
 
 import { useWhileFocused } from "@/hooks/use-while-focused";
 import { call } from "@/lib/api";
@@ -11,7 +11,8 @@ const queryKey = ["saved-routes"];
 export const useSavedRoutes = () =>
   useQuery({
     queryKey,
-    queryFn: async ({ signal }) => (await call(listTravelerRoutes, { signal })).items,
+    queryFn: async ({ signal }) =>
+      (await call(listTravelerRoutes, { query: { limit: MAX_SAVED_ROUTES }, signal })).items,
     ...useWhileFocused(30 * SECOND),
   });
 

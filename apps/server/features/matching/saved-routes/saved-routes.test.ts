@@ -21,6 +21,7 @@ import {
 import { startTestServer } from "@server/testing";
 import { shifted, signUpTraveler } from "@server/testing/deliveries";
 import { postJob } from "@server/testing/jobs";
+import { allPages } from "@server/testing/reviews";
 
 import { announcePostedJobs } from "./alerts";
 import { eraseRoutesOf } from "./saved-routes";
@@ -167,4 +168,13 @@ describe("a new job", () => {
       expect(items.map((route) => route.newJobCount)).toEqual(Array(MAX_SAVED_ROUTES).fill(1));
     }
   });
+});
+
+test("saved routes take a limit and a cursor, like any list", async () => {
+  const owner = await server.signUp();
+  for (const name of ["To work", "Home", "Weekend"]) await save({ name }, owner);
+  const list = (query) => owner.call(listTravelerRoutes, { query });
+  const { items } = await list();
+  expect((await list({ limit: 2 })).items).toEqual(items.slice(0, 2));
+  expect(await allPages((cursor) => list({ limit: 2, cursor }))).toEqual(items);
 });
