@@ -1,8 +1,9 @@
 import { sql } from "kysely";
+import pMap from "p-map";
 
 import { EARNING_HOLD_MS, SECOND, after, formatCents } from "@tagalong/contract";
 
-import type { EntryRow, Transaction } from "@server/adapters/database";
+import type { Database, EntryRow, Transaction } from "@server/adapters/database";
 import type { Context, DueTask } from "@server/context";
 import { notify } from "@server/features/notices";
 import { ApiError } from "@server/lib/errors";
@@ -54,31 +55,33 @@ export async function settleEarning(
   await post(tx, now, { ...earning, kind: "earning", round: earlier.length });
 }
 
-function releaseEarnings({ db, clock }: Context): Promise<number> {
+const selectDue = (db: Database, now: Date) =>
+  db
+    .selectFrom("ledgerEntries")
+    .where(sql<boolean>`type = 'earning' and status = 'pending' and not frozen`)
+    .where("availableAt", "<=", now);
+
+/** False if a dispute or another server got there first. */
+async function release(tx: Transaction, now: Date, id: string): Promise<boolean> {
+  const earning = await selectDue(tx, now).selectAll().where("id", "=", id).forUpdate().skipLocked().executeTakeFirst();
+  if (!earning) return false;
+  const { userId, deliveryId, amountCents: cents } = earning;
+  await changeEntry(tx, id, { status: "available" });
+  await post(tx, now, { kind: "release", userId, deliveryId, cents });
+  const words = { title: `${formatCents(cents)} is now available`, body: "You can pay it out from your wallet." };
+  await notify(tx, now, { ...words, userId, kind: "wallet", targetId: null, aboutUserId: null });
+  return true;
+}
+
+/** Each has its own transaction, so one that fails does not hold up the others. */
+async function releaseEarnings({ db, clock }: Context): Promise<number> {
   const now = clock.now();
-  return db.transaction().execute(async (tx) => {
-    const due = tx
-      .selectFrom("ledgerEntries")
-      .select("id")
-      .where(sql<boolean>`type = 'earning' and status = 'pending' and not frozen`)
-      .where("availableAt", "<=", now)
-      .orderBy("availableAt")
-      .limit(50);
-    const released = await tx
-      .updateTable("ledgerEntries")
-      .set({ status: "available" })
-      .where(sql<boolean>`id = any(array(${due.forUpdate().skipLocked()}))`)
-      .returning(["userId", "deliveryId", "amountCents", "position"])
-      .execute();
-    // Two servers that took wallets in different orders could deadlock.
-    released.sort((a, b) => a.userId.localeCompare(b.userId) || a.position - b.position);
-    for (const { userId, deliveryId, amountCents: cents } of released) {
-      await post(tx, now, { kind: "release", userId, deliveryId, cents });
-      const words = { title: `${formatCents(cents)} is now available`, body: "You can pay it out from your wallet." };
-      await notify(tx, now, { ...words, userId, kind: "wallet", targetId: null, aboutUserId: null });
-    }
-    return released.length;
+  const due = await selectDue(db, now).select("id").orderBy("availableAt").limit(200).execute();
+  const released = await pMap(due, ({ id }) => db.transaction().execute((tx) => release(tx, now, id)), {
+    concurrency: 4,
+    stopOnError: false,
   });
+  return released.filter(Boolean).length;
 }
 
 export const dueEarnings: DueTask = { name: "release earnings", everyMs: 5 * SECOND, run: releaseEarnings };

@@ -109,6 +109,18 @@ test("a Traveler's money is unsettled until the earning is released", async () =
   expect(await hasUnsettledMoney(context.db, traveler.id)).toBe(false);
 });
 
+test("one damaged wallet does not hold up other releases", async () => {
+  const [damaged, sound] = [await deliveryIn(server, "delivered"), await deliveryIn(server, "delivered")];
+  const setPending = (pendingCents) =>
+    context.db.updateTable("wallets").set({ pendingCents }).where("userId", "=", damaged.traveler.id).execute();
+  await setPending(0);
+  await expect(letTimePass(server, DAY)).rejects.toThrow();
+  expect(await available(sound.traveler)).toBe(1040);
+  await setPending(1040);
+  await server.runDueWork();
+  expect(await available(damaged.traveler)).toBe(1040);
+});
+
 test("closing a wallet pays it out, and gives a balance up only on request after a known failure", async () => {
   const [lucky, unlucky, waiting] = [await paidTraveler(), await paidTraveler("bank_fails"), await paidTraveler()];
   const erase = ({ id }) => context.db.transaction().execute((tx) => erasePayoutMethod(tx, id));
