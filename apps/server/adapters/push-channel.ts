@@ -1,4 +1,4 @@
-export interface PushMessage {
+interface PushMessage {
   userId: string;
   title: string;
   body: string;

@@ -9,7 +9,7 @@ import type { Context, Viewer } from "@server/context";
 
 import { actionIdOf, answerOnce, readIdempotencyKey } from "./idempotency";
 
-export type Call<E extends Endpoint> = RequestOf<E> & {
+type Call<E extends Endpoint> = RequestOf<E> & {
   viewer: E extends { access: "public" } ? null : Viewer;
   /** The same for every repeat of one Idempotency-Key. Use it as the id of what the call creates. */
   actionId: string;

@@ -6,13 +6,13 @@ import { photoUrlOf } from "@server/features/photos";
 
 import type { Story, World } from "./world";
 
-export interface Member {
+interface Member {
   id: string;
   photoUrl: string;
 }
 
 /** How a Delivery must end, by the actors' own reckoning. */
-export interface Expected {
+interface Expected {
   state: DeliveryState;
   shipperPaysCents: number;
   travelerId: string;

@@ -24,7 +24,7 @@ export const plots = {
   "disputed on the way": 2,
   "disputed after delivery": 2,
 };
-export type Plot = keyof typeof plots;
+type Plot = keyof typeof plots;
 
 const cards = {
   card_ok: 20,

@@ -3,7 +3,7 @@ import type { KyselyPlugin } from "kysely";
 import type { PaymentGateway } from "@server/adapters/payment-gateway";
 import type { Context } from "@server/context";
 
-export class Crash extends Error {}
+class Crash extends Error {}
 
 type Call = <Reply>(method: keyof PaymentGateway, key: string, send: () => Promise<Reply>) => Promise<Reply>;
 

@@ -11,7 +11,7 @@ import {
 
 import { samplePhoto } from "./photo";
 
-export interface Reply<Body> {
+interface Reply<Body> {
   status: number;
   body: Body & ErrorBody;
 }

@@ -1,4 +1,4 @@
-export { type Reply, type TestClient, type TestUser } from "./client";
+export { type TestClient, type TestUser } from "./client";
 export { TestClock } from "./clock";
 export { onPostgres } from "./database";
 export { type Scene, deliveryIn, sampleTerms, shifted, signUpTraveler } from "./deliveries";

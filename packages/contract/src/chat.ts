@@ -7,7 +7,7 @@ import { HOUR } from "./time";
 /** How long chat and the tracking link outlive a Delivery. */
 export const AFTER_CLOSE_MS = 48 * HOUR;
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: z.string(),
   deliveryId: z.string(),
   senderId: z.string(),

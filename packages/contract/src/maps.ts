@@ -4,7 +4,7 @@ import { endpoint } from "./endpoint";
 import { line, pageOf, pageQuery } from "./fields";
 import { placeSchema, pointQuery, pointSchema } from "./geometry";
 
-export const mapInfoSchema = z.object({
+const mapInfoSchema = z.object({
   name: z.string(),
   isSampleTown: z.boolean(),
   center: pointSchema,
@@ -17,8 +17,7 @@ export const mapInfoSchema = z.object({
 });
 export type MapInfo = z.infer<typeof mapInfoSchema>;
 
-export const roadRouteSchema = z.object({ polyline: z.string(), distanceKm: z.number(), durationMin: z.number() });
-export type RoadRoute = z.infer<typeof roadRouteSchema>;
+const roadRouteSchema = z.object({ polyline: z.string(), distanceKm: z.number(), durationMin: z.number() });
 
 export const getMapInfo = endpoint({
   method: "GET",

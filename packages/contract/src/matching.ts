@@ -31,7 +31,7 @@ export const sizesInput = z.preprocess(
 export const minFeeCentsInput = z.number().int().min(0).max(MAX_FEE_CENTS);
 
 const radiusRange = `Choose a radius of ${RADIUS_KM.min} to ${RADIUS_KM.max} km`;
-export const nearbyQuery = pointQuery.extend({
+const nearbyQuery = pointQuery.extend({
   ...pageQuery.shape,
   radiusKm: queryNumber(z.number().min(RADIUS_KM.min, radiusRange).max(RADIUS_KM.max, radiusRange)).default(
     RADIUS_KM.default,
@@ -41,7 +41,7 @@ export const nearbyQuery = pointQuery.extend({
 });
 export type NearbyQuery = z.infer<typeof nearbyQuery>;
 
-export const routeSearchInput = pageQuery.extend({
+const routeSearchInput = pageQuery.extend({
   polyline: polylineInput,
   maxDetourKm: maxDetourKmInput,
   size: sizesInput.optional(),
@@ -52,13 +52,13 @@ export const routeSearchInput = pageQuery.extend({
 });
 export type RouteSearch = z.infer<typeof routeSearchInput>;
 
-export const nearbyJobSchema = deliverySchema.extend({
+const nearbyJobSchema = deliverySchema.extend({
   /** From the searched point to the pickup, in a straight line. */
   awayKm: z.number(),
 });
 export type NearbyJob = z.infer<typeof nearbyJobSchema>;
 
-export const routeJobSchema = deliverySchema.extend({
+const routeJobSchema = deliverySchema.extend({
   /** How far along the line the pickup lies. */
   alongKm: z.number(),
   /** The line passes the drop-off before the pickup, and not again after it. */

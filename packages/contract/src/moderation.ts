@@ -50,7 +50,7 @@ const caseSchema = z.object({
 });
 export type ModerationCase = z.infer<typeof caseSchema>;
 
-export const reportSchema = caseSchema.extend({
+const reportSchema = caseSchema.extend({
   reporter: personSchema,
   reason: reportReasonSchema,
   note: z.string().nullable(),
@@ -58,7 +58,7 @@ export const reportSchema = caseSchema.extend({
 export type Report = z.infer<typeof reportSchema>;
 
 /** A hidden review or reply, or a suspended user. */
-export const sanctionSchema = caseSchema.extend({ reason: z.string() });
+const sanctionSchema = caseSchema.extend({ reason: z.string() });
 export type Sanction = z.infer<typeof sanctionSchema>;
 
 const list = { method: "GET", access: "operator", query: pageQuery } as const;

@@ -20,7 +20,7 @@ const caseSummary = z.object({
   isOwnCase: z.boolean(),
 });
 
-export const disputeSummarySchema = caseSummary.extend({
+const disputeSummarySchema = caseSummary.extend({
   reason: z.string(),
   openedBy: actorSchema,
   openedAt: instant,
@@ -28,7 +28,7 @@ export const disputeSummarySchema = caseSummary.extend({
 });
 export type DisputeSummary = z.infer<typeof disputeSummarySchema>;
 
-export const disputeCaseSchema = disputeSummarySchema.extend({
+const disputeCaseSchema = disputeSummarySchema.extend({
   /** With its timeline, photos and `dispute.resolution`. */
   delivery: deliveryDetailSchema,
   /** Oldest first; a long one is thinned evenly. */
@@ -40,7 +40,7 @@ export const disputeCaseSchema = disputeSummarySchema.extend({
 });
 export type DisputeCase = z.infer<typeof disputeCaseSchema>;
 
-export const stuckPaymentSchema = caseSummary.extend({
+const stuckPaymentSchema = caseSummary.extend({
   /** The call that the gateway refused for 24 hours. */
   operation: z.enum(["capture", "refund"]),
   amountCents: z.number(),
@@ -51,7 +51,7 @@ export const stuckPaymentSchema = caseSummary.extend({
 });
 export type StuckPayment = z.infer<typeof stuckPaymentSchema>;
 
-export const auditReportSchema = z.object({
+const auditReportSchema = z.object({
   ok: z.boolean(),
   counts: z.object({ postings: z.number(), deliveries: z.number(), gatewayRecords: z.number() }),
   /** Each check names its first few problems, and counts them all. */
@@ -59,7 +59,7 @@ export const auditReportSchema = z.object({
 });
 export type AuditReport = z.infer<typeof auditReportSchema>;
 
-export const operatorActionSchema = z.object({
+const operatorActionSchema = z.object({
   id: z.string(),
   operator: personSchema,
   /** Such as "Resolved a dispute". */

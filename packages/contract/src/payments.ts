@@ -46,7 +46,7 @@ export const cardPaymentSchema = z.object({
 });
 export type CardPayment = z.infer<typeof cardPaymentSchema>;
 
-export const receiptSchema = z.object({
+const receiptSchema = z.object({
   deliveryId: z.string(),
   itemTitle: z.string(),
   viewerRole: roleSchema,

@@ -40,7 +40,7 @@ export type Review = z.infer<typeof reviewSchema>;
 
 const ratingSchema = z.object({ ratingAvg: z.number(), ratingCount: z.number() });
 
-export const profileSchema = personSchema.extend({
+const profileSchema = personSchema.extend({
   memberSince: instant,
   isSuspended: z.boolean(),
   /** Only in one's own profile. */
@@ -58,7 +58,7 @@ export const profileSchema = personSchema.extend({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-export const reviewFilter = z.object({ stars: queryNumber(stars).optional(), role: roleSchema.optional() });
+const reviewFilter = z.object({ stars: queryNumber(stars).optional(), role: roleSchema.optional() });
 export type ReviewFilter = z.infer<typeof reviewFilter>;
 
 const onReview = { params: idParams, reply: reviewSchema };

@@ -32,7 +32,7 @@ export const blockUser = endpoint({
 
 export const unblockUser = endpoint({ ...onUser, method: "DELETE", path: "/users/:id/block", summary: "Lift a block" });
 
-export const listedPersonSchema = personSchema.extend({ isFollowed: z.boolean() });
+const listedPersonSchema = personSchema.extend({ isFollowed: z.boolean() });
 export type ListedPerson = z.infer<typeof listedPersonSchema>;
 
 export const searchPeople = endpoint({
@@ -43,7 +43,7 @@ export const searchPeople = endpoint({
   reply: pageOf(listedPersonSchema),
 });
 
-export const circleSchema = z.enum(["deliveredWith", "following", "blocked"]);
+const circleSchema = z.enum(["deliveredWith", "following", "blocked"]);
 export type Circle = z.infer<typeof circleSchema>;
 
 export const listPeople = endpoint({
@@ -56,7 +56,7 @@ export const listPeople = endpoint({
 
 const post = z.object({ id: z.string(), createdAt: instant });
 
-export const postSchema = z.discriminatedUnion("kind", [
+const postSchema = z.discriminatedUnion("kind", [
   post.extend({ kind: z.literal("review"), review: reviewSchema }),
   /** Names only the parties whom the viewer follows, and the viewer. */
   post.extend({ kind: z.literal("completion"), shipper: personSchema.nullable(), traveler: personSchema.nullable() }),

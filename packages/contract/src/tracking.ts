@@ -17,7 +17,7 @@ export type Ping = z.infer<typeof pingSchema>;
 export const lastSeenLabel = (ageMs: number): string | null =>
   ageMs > STALE_AFTER_MS ? `Last seen ${Math.floor(ageMs / MINUTE)} min ago` : null;
 
-export const progressSchema = z.object({
+const progressSchema = z.object({
   state: deliveryStateSchema,
   /** The newest ping while the item is being carried, with its age by the server's clock. */
   position: pingSchema.extend({ ageMs: z.number() }).nullable(),

@@ -10,7 +10,7 @@ export const MAX_SAVED_ROUTES = 20;
 
 export const routeNameInput = line("Name", 1, 60);
 
-export const travelerRouteInput = z.object({
+const travelerRouteInput = z.object({
   /** "<start> to <end>", if left out. */
   name: routeNameInput.optional(),
   start: placeInput,
@@ -26,7 +26,7 @@ export const travelerRouteInput = z.object({
 });
 export type TravelerRouteInput = z.infer<typeof travelerRouteInput>;
 
-export const travelerRouteSchema = z.object({
+const travelerRouteSchema = z.object({
   id: z.string(),
   travelerId: z.string(),
   name: z.string(),

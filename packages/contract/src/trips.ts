@@ -29,14 +29,14 @@ const extraCost = {
   earningPerHourCents: z.number(),
 };
 
-export const detourSchema = z.discriminatedUnion("status", [
+const detourSchema = z.discriminatedUnion("status", [
   z.object({ jobId: z.string(), status: z.literal("found"), ...extraCost, meetsWindow: z.boolean() }),
   /** `gone`: no longer open. `no_road`: off the map, or no road leads there. */
   z.object({ jobId: z.string(), status: z.enum(["gone", "no_road"]) }),
 ]);
 export type Detour = z.infer<typeof detourSchema>;
 
-export const detoursInput = ownTrip.extend({ jobIds: jobIds(MAX_DETOUR_JOBS) });
+const detoursInput = ownTrip.extend({ jobIds: jobIds(MAX_DETOUR_JOBS) });
 export type DetoursInput = z.infer<typeof detoursInput>;
 
 export const findDetours = endpoint({
@@ -53,7 +53,7 @@ export type StopKind = z.infer<typeof stopKindSchema>;
 
 const stopSchema = z.object({ jobId: z.string(), kind: stopKindSchema, itemTitle: z.string(), place: placeSchema });
 
-export const tripPlanSchema = z.discriminatedUnion("status", [
+const tripPlanSchema = z.discriminatedUnion("status", [
   z.object({
     status: z.literal("planned"),
     stops: z.array(stopSchema.extend({ arriveAt: instant, waitMin: z.number() })),
@@ -76,7 +76,7 @@ export const tripPlanSchema = z.discriminatedUnion("status", [
 ]);
 export type TripPlan = z.infer<typeof tripPlanSchema>;
 
-export const tripPlanInput = ownTrip.extend({ jobIds: jobIds(MAX_TRIP_JOBS) });
+const tripPlanInput = ownTrip.extend({ jobIds: jobIds(MAX_TRIP_JOBS) });
 export type TripPlanInput = z.infer<typeof tripPlanInput>;
 
 export const planTrip = endpoint({
@@ -111,7 +111,7 @@ export const acceptTrip = endpoint({
   reply: z.object({ won: z.array(deliverySchema), goneJobIds: z.array(z.string()) }),
 });
 
-export const remainingStopSchema = stopSchema.extend({ readyAt: instant, deliverBy: instant });
+const remainingStopSchema = stopSchema.extend({ readyAt: instant, deliverBy: instant });
 export type RemainingStop = z.infer<typeof remainingStopSchema>;
 
 export const listRemainingStops = endpoint({

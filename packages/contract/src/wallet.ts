@@ -4,9 +4,9 @@ import { endpoint } from "./endpoint";
 import { instant, pageOf, pageQuery } from "./fields";
 import { roleSchema } from "./users";
 
-export const MAX_PAYOUT_CENTS = 100_000_000;
+const MAX_PAYOUT_CENTS = 100_000_000;
 
-export const entryTypeSchema = z.enum(["charge", "refund", "earning", "payout"]);
+const entryTypeSchema = z.enum(["charge", "refund", "earning", "payout"]);
 export type EntryType = z.infer<typeof entryTypeSchema>;
 
 export const entryStatusSchema = z.enum(["pending", "available", "paid", "failed"]);
@@ -27,7 +27,7 @@ export const ledgerEntrySchema = z.object({
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
-export const walletSchema = z.object({
+const walletSchema = z.object({
   pendingCents: z.number(),
   availableCents: z.number(),
   payoutMethod: z.object({ label: z.string() }).nullable(),

@@ -9,7 +9,7 @@ import { errorMessage, hasCode, isRefusal } from "@/lib/api";
 
 import { EmptyState } from "./empty-state";
 
-export type QueryState<Data> = Pick<UseQueryResult<Data>, "error" | "isPaused"> & {
+type QueryState<Data> = Pick<UseQueryResult<Data>, "error" | "isPaused"> & {
   data: Data | undefined;
   refetch: () => Promise<unknown>;
 };

@@ -1,6 +1,5 @@
 export { Avatar } from "./avatar";
 export { Card } from "./card";
-export { CountBadge } from "./count-badge";
 export { DeliveryCard } from "./delivery-card";
 export { CheckRow } from "./form/check-row";
 export { ChoiceField, Choices } from "./form/choices";
@@ -10,7 +9,6 @@ export { Input, TextField } from "./form/text-field";
 export { Notice } from "./notice";
 export { PersonRow } from "./person-row";
 export { Gallery } from "./photo/gallery";
-export { Photo } from "./photo/photo";
 export { PhotoInput } from "./photo/photo-input";
 export { Pill } from "./pill";
 export { QuietText } from "./quiet-text";

@@ -6,7 +6,7 @@ export interface Leg {
   durationMin: number;
 }
 
-export interface Route extends Leg {
+interface Route extends Leg {
   /** Encoded, 5 digits. */
   polyline: string;
   /** One for each pair of neighbouring stops. */

@@ -1,4 +1,4 @@
 export { progressOf } from "./progress";
 export { trackingRoutes } from "./routes";
-export { eraseTrails, listTrail, trackingTasks } from "./trail";
+export { eraseTrails, trackingTasks } from "./trail";
 export { isAwayFrom } from "./uploads";

@@ -17,7 +17,7 @@ export const dropoffOf = (job: number): number => 3 + 2 * job;
 /** Minutes of driving between two places, numbered as above. `Infinity` where no road leads. */
 export type DriveMinutes = (from: number, to: number) => number;
 
-export interface Visit {
+interface Visit {
   job: number;
   kind: StopKind;
   place: number;
