@@ -4,7 +4,7 @@ import { gzipSync } from "node:zlib";
 import { beforeAll, expect, test } from "vitest";
 
 import { paths } from "../apps/mobile/lib/paths";
-import { accessibilityFaults, screenshot, setUpApp, tap } from "./support";
+import { expectAccessible, screenshot, setUpApp, tap } from "./support";
 import { PHONE } from "./support/browser";
 import { doubleText, layoutFaults } from "./support/layout";
 import { OPERATOR, SCREENS, fillEveryScreen } from "./support/screens";
@@ -42,7 +42,7 @@ test.each(SCREENS)(
     await settled(page);
     await screenshot(page, `cold-${name}`);
     expect(new URL(page.url()).pathname).toBe(`/app/${path}`);
-    expect(await accessibilityFaults(page)).toEqual([]);
+    await expectAccessible(page);
     await expectToFit(page, SMALLEST);
     await expectToFit(page, DESKTOP);
     await expectToFit(page, PHONE);

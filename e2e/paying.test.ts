@@ -5,7 +5,7 @@ import { listDeliveries } from "@tagalong/contract";
 
 import { deliveryIn } from "@server/testing";
 
-import { accessibilityFaults, payWith, screenshot, see, setOffline, setUpApp, tap } from "./support";
+import { expectAccessible, payWith, screenshot, see, setOffline, setUpApp, tap } from "./support";
 
 const app = setUpApp();
 
@@ -42,7 +42,7 @@ test("a decline shows in the sheet and keeps the draft, which another card then 
   await see(page, "Your card was declined");
   await see(page, "Test mode");
   await screenshot(page, "payment-declined");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await expectAccessible(page);
   expect(await made()).toEqual([{ state: "draft", holds: 0 }]);
 
   await page.getByRole("radio", { name: "4242" }).click();

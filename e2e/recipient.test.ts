@@ -4,7 +4,7 @@ import { HOUR, MINUTE, handOverDelivery, uploadPings } from "@tagalong/contract"
 
 import { deliveryIn, signUpTraveler } from "@server/testing";
 
-import { accessibilityFaults, screenshot, see, setUpApp } from "./support";
+import { expectAccessible, screenshot, see, setUpApp } from "./support";
 
 const app = setUpApp();
 
@@ -27,7 +27,7 @@ test("the Recipient follows the trip live, through a lost connection, until it i
   await page.goto(delivery.trackingUrl);
   await see(page, "<b>Al</b> has your item. Expected at");
   await Promise.all([travelerPin(page).waitFor(), tile]);
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await expectAccessible(page);
   await screenshot(page, "recipient");
   const nextPoll = () => page.clock.fastForward(5000);
 

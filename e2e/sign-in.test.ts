@@ -4,8 +4,8 @@ import { DAY, HOUR, getMe, signOut } from "@tagalong/contract";
 
 import {
   FAKE_CAMERA,
-  accessibilityFaults,
   choosePhoto,
+  expectAccessible,
   screenshot,
   see,
   setOffline,
@@ -28,7 +28,7 @@ test("acceptance 1: a new account's Home says No deliveries yet", async () => {
   const page = await app.open(null);
   await page.waitForURL("**/app/sign-in");
   await screenshot(page, "sign-in");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await expectAccessible(page);
   await signIn(page, "new@example.com");
 
   await type(page, "Name", "A");
@@ -39,13 +39,13 @@ test("acceptance 1: a new account's Home says No deliveries yet", async () => {
   await choosePhoto(page, () => tap(page, "Choose from library"));
   await see(page, "Change photo");
   await screenshot(page, "profile-setup");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await expectAccessible(page);
   await tap(page, "Save");
 
   await see(page, "No deliveries yet");
   await page.getByRole("button", { name: "Request a delivery" }).waitFor();
   await screenshot(page, "home-empty");
-  expect(await accessibilityFaults(page)).toEqual([]);
+  await expectAccessible(page);
   expect(new URL(page.url()).pathname).toBe("/app/home");
 });
 

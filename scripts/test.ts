@@ -1,4 +1,5 @@
-import { spawnSync } from "node:child_process";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { existsSync, mkdirSync, readFileSync, rmSync } from "node:fs";
 import { resolve } from "node:path";
 
@@ -7,25 +8,26 @@ import { findChromium } from "../e2e/support/browser";
 const total = { passed: 0, failed: 0, skipped: 0 };
 const failedSteps: string[] = [];
 
-function step(name: string, command: string, cwd = "."): boolean {
+async function step(name: string, command: string, cwd = "."): Promise<boolean> {
   console.log(`\n▸ ${name}`);
   const started = performance.now();
-  const succeeded = spawnSync(command, { cwd, shell: true, stdio: "inherit" }).status === 0;
+  const [code] = await once(spawn(command, { cwd, shell: true, stdio: "inherit" }), "exit");
+  const succeeded = code === 0;
   console.log(`▸ ${name}: ${succeeded ? "done" : "FAILED"} in ${Math.round((performance.now() - started) / 1000)} s`);
   if (!succeeded) failedSteps.push(name);
   return succeeded;
 }
 
 /** A check that fails counts as one failure; one that passes is not a test, and counts as nothing. */
-function check(name: string, command: string): void {
-  if (!step(name, command)) total.failed += 1;
+async function check(name: string, command: string): Promise<void> {
+  if (!(await step(name, command))) total.failed += 1;
 }
 
 /** Vitest and Jest write the same kind of report. */
-function suite(name: string, command: string, cwd?: string): void {
+async function suite(name: string, command: string, cwd?: string): Promise<void> {
   const reportFile = resolve(".cache/test-report.json");
   rmSync(reportFile, { force: true });
-  const succeeded = step(name, `${command} --outputFile="${reportFile}"`, cwd);
+  const succeeded = await step(name, `${command} --outputFile="${reportFile}"`, cwd);
   const report = existsSync(reportFile) ? JSON.parse(readFileSync(reportFile, "utf8")) : {};
   const { numPassedTests = 0, numFailedTests = 0, numPendingTests = 0 } = report;
   total.passed += numPassedTests;
@@ -37,13 +39,15 @@ function suite(name: string, command: string, cwd?: string): void {
 const vitest = "vitest run --reporter=default --reporter=json";
 
 mkdirSync(".cache", { recursive: true });
-if (!findChromium()) check("Browser", "playwright-core install chromium");
-check("Lint", "npm run --silent lint");
-check("Types", "npm run --silent types");
-check("Build", "npm run --silent build");
-suite("Contract and server", `${vitest} --project="!e2e"`);
-suite("Phone code", "jest --json", "apps/mobile");
-suite("Browser tests", `${vitest} --project=e2e`);
+if (!findChromium()) await check("Browser", "playwright-core install chromium");
+await Promise.all([
+  check("Lint", "npm run --silent lint"),
+  check("Types", "npm run --silent types"),
+  check("Build", "npm run --silent build"),
+]);
+await suite("Contract and server", `${vitest} --project="!e2e" --maxWorkers=100%`);
+await suite("Phone code", "jest --json", "apps/mobile");
+await suite("Browser tests", `${vitest} --project=e2e`);
 
 if (failedSteps.length > 0) console.log(`\nFailed: ${failedSteps.join(", ")}`);
 console.log(`\n${total.passed} passed, ${total.failed} failed${total.skipped > 0 ? `, ${total.skipped} skipped` : ""}`);

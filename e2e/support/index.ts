@@ -1,4 +1,4 @@
-export { accessibilityFaults, inspect } from "./accessibility";
+export { expectAccessible, inspect } from "./accessibility";
 export { choose, choosePhoto, openTab, returnToApp, screenshot, see, seeGone, setOffline, tap, type } from "./actions";
 export { setUpApp } from "./app";
 export { FAKE_CAMERA } from "./browser";

@@ -12,6 +12,7 @@ import { Pill } from "@/components/ui/pill";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { column, space } from "@/lib/theme";
 
+import { ListCell } from "./list-cell";
 import { QueryView } from "./query-view";
 
 interface PagedListProps<Item> {
@@ -50,6 +51,7 @@ export function PagedList<Item extends { id: string }>({
           data={pages.flatMap((page) => page.items)}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+          CellRendererComponent={ListCell}
           onEndReached={loadMore}
           onEndReachedThreshold={1}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -5,7 +5,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 
 import type { Message, Person } from "@tagalong/contract";
 
-import { EmptyState } from "@/components/screens";
+import { EmptyState, ListCell } from "@/components/screens";
 import { QuietText } from "@/components/ui";
 import { formatDateTime, formatDay, formatTime } from "@/lib/dayjs";
 import { column, space } from "@/lib/theme";
@@ -79,6 +79,7 @@ export function ThreadView({ deliveryId, other, thread: { messages, closesAt } }
           ref={list}
           tabIndex={0}
           data={rows}
+          CellRendererComponent={ListCell}
           keyExtractor={({ key }) => key}
           renderItem={({ item }) => (
             <View style={styles.row}>
