@@ -12,6 +12,8 @@ export interface FoundPost {
 /**
  * The cost grows with the number followed, not with how much they have posted. One index probe finds each one's newest
  * post. A post has two rows at most, so the newest `count` posts all belong to the 2 × `count` people who posted last.
+ * An unbounded probe reads a whole index page, so a few people are asked first: their posts alone fill a page, which
+ * bounds how far back the other probes need look.
  */
 export async function newestPosts(
   db: Database,
@@ -19,19 +21,25 @@ export async function newestPosts(
   count: number,
   before: [Date, string] | undefined,
 ): Promise<FoundPost[]> {
-  const newestOfFollowee = sql`
+  const newestOfFollowee = (since = sql`'-infinity'`) => sql`
     select at, id from posts
-    where user_id = followee_id ${before ? sql`and (at, id) < (${before[0]}, ${before[1]})` : sql``}
+    where user_id = followee_id and at >= ${since} ${before ? sql`and (at, id) < (${before[0]}, ${before[1]})` : sql``}
       and (named_user_id is null or named_user_id <> all((select ids from blocked)::uuid[]))
     order by at desc, id desc`;
+  const recent = newestOfFollowee(sql`coalesce((select at from early_enough), '-infinity')`);
   const { rows } = await sql<FoundPost>`
     with blocked as materialized (select array(select blocked_id from blocks where blocker_id = ${viewerId}) as ids),
+    early_enough as materialized (
+      select at
+      from (select followee_id from follows where follower_id = ${viewerId} limit ${4 * count}) a_few,
+        lateral (${newestOfFollowee()} limit 1) newest
+      order by at desc offset ${2 * count - 1} limit 1),
     latest_posters as (
-      select followee_id from follows, lateral (${newestOfFollowee} limit 1) newest
+      select followee_id from follows, lateral (${recent} limit 1) newest
       where follower_id = ${viewerId}
       order by at desc, id desc limit ${2 * count})
     select id, at, array_agg(followee_id::text) as followed_ids
-    from latest_posters, lateral (${newestOfFollowee} limit ${count}) newest
+    from latest_posters, lateral (${recent} limit ${count}) newest
     group by at, id order by at desc, id desc limit ${count}`.execute(db);
   return rows;
 }

@@ -2,6 +2,7 @@ import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 
 import { MINUTE, type Point, greatCircleKm, roundedPoint } from "@tagalong/contract";
 
+import { useTracker } from "@/features/tracking";
 import { useWhileFocused } from "@/hooks/use-while-focused";
 import { currentFix, positionPermission } from "@/lib/position";
 import { usePretendPosition } from "@/lib/pretend-position";
@@ -13,7 +14,8 @@ const MOVE_KM = 0.3;
 
 async function positionIfAllowed(last: Point | null | undefined): Promise<Point | null> {
   if ((await positionPermission()) !== "granted") return null;
-  const point = roundedPoint(await currentFix());
+  // On a trip the position is already known, and a fresh fix can take seconds.
+  const point = roundedPoint(useTracker.getState().position ?? (await currentFix()));
   return last && greatCircleKm(last, point) < MOVE_KM ? last : point;
 }
 
