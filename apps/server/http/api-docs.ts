@@ -25,7 +25,7 @@ export async function serveApiDocs(app: FastifyInstance): Promise<void> {
       return { url, schema: url === uploadPhoto.path ? { ...schema, ...photoBody } : schema };
     },
   });
-  await app.register(swaggerUi, { routePrefix: "/docs", staticCSP: true });
+  await app.register(swaggerUi, { routePrefix: "/docs", staticCSP: true, uiConfig: { layout: "BaseLayout" } });
 
   let document: string | undefined;
   app.get("/openapi.json", { schema: { hide: true } }, (_request, reply) =>
