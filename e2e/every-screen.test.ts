@@ -59,7 +59,8 @@ test("Tab stays inside a sheet and inside a dialog over it, both ways round", as
   const page = await app.open(await app.server.signUp(), "settings");
   for (const ownButton of ["Close", "Delete"]) {
     await tap(page, "Delete account");
-    await page.getByRole("button", { name: ownButton, exact: true }).waitFor();
+    // A dialog takes its role, and the keyboard, once it has faded in.
+    await page.getByRole("dialog").getByRole("button", { name: ownButton, exact: true }).waitFor();
     const visited = new Set();
     for (const key of [...Array(6).fill("Tab"), ...Array(6).fill("Shift+Tab")]) {
       await page.keyboard.press(key);

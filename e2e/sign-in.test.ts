@@ -131,6 +131,16 @@ test("a photo from the camera is stored as the profile's, and shown", async () =
   await screenshot(page, "photo-source-wide");
   await tap(page, "Take a photo");
   await screenshot(page, "viewfinder-wide");
+  await page.evaluate(() => {
+    // The first frame is still on its way for the first tries of the shutter.
+    let asked = 0;
+    const { get } = Object.getOwnPropertyDescriptor(HTMLMediaElement.prototype, "readyState");
+    Object.defineProperty(HTMLMediaElement.prototype, "readyState", {
+      get() {
+        return asked++ < 3 ? 0 : get.call(this);
+      },
+    });
+  });
   await tap(page, "Take photo");
   await page.locator("img[src^='blob:']").waitFor();
   await tap(page, "Save");

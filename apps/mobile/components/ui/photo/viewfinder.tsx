@@ -10,6 +10,9 @@ import { toast } from "@/lib/toast";
 
 import { DarkRoom } from "./dark-room";
 
+const SHUTTER_TRIES = 100;
+const SHUTTER_RETRY_MS = 100;
+
 function OpenViewfinder({ finish }: { finish: (uri: string | null) => void }) {
   const camera = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
@@ -19,9 +22,17 @@ function OpenViewfinder({ finish }: { finish: (uri: string | null) => void }) {
     toast.error("The camera didn't work. Try again, or choose a photo.");
   }
 
-  function shoot() {
+  async function shoot(triesLeft = SHUTTER_TRIES) {
     setIsReady(false);
-    camera.current?.takePictureAsync().then(({ uri }) => finish(uri), giveUp);
+    try {
+      const picture = await camera.current?.takePictureAsync();
+      if (picture) finish(picture.uri);
+    } catch (error) {
+      // A browser calls its camera ready before the first frame has come.
+      const isEarly = (error as { code?: string }).code === "ERR_CAMERA_NOT_READY";
+      if (isEarly && triesLeft > 1) setTimeout(() => shoot(triesLeft - 1), SHUTTER_RETRY_MS);
+      else giveUp();
+    }
   }
 
   return (
@@ -40,7 +51,7 @@ function OpenViewfinder({ finish }: { finish: (uri: string | null) => void }) {
         containerColor="white"
         accessibilityLabel="Take photo"
         disabled={!isReady}
-        onPress={shoot}
+        onPress={() => shoot()}
         style={styles.shutter}
       />
     </DarkRoom>
