@@ -71,7 +71,7 @@ test("a failed message outlives a restart and arrives once, and typed text is ke
   await setOffline(page, false);
   await page.reload();
   await see(page, "Not sent");
-  expect(await page.getByRole("textbox", { name: "Message" }).inputValue()).toMatch(/^Half a thought/);
+  await expect.poll(() => page.getByRole("textbox", { name: "Message" }).inputValue()).toMatch(/^Half a thought/);
   await tap(page, "Send again");
   await expect.poll(() => stored(shipper, params)).toEqual(["Hello", "Hello"]);
 

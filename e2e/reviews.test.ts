@@ -36,7 +36,7 @@ test("acceptance 11: a 4-star review shows on the Traveler's profile, and a seco
 
   await page.goto(`deliveries/${id}`);
   await see(page, "You can edit it for 6 days 23 hours");
-  expect(await page.getByRole("button", { name: "Write a review" }).count()).toBe(0);
+  await expect.poll(() => page.getByRole("button", { name: "Write a review" }).count()).toBe(0);
   await page.getByRole("link", { name: /Sample Traveler/ }).click();
   await seePicture(page, "Rated 4.5 out of 5 from 2 reviews");
   await see(page, "Friendly, and kept me posted <b>all</b> the way.");
@@ -105,6 +105,6 @@ test("the reviewed person filters their reviews and replies once, on a small pho
   await tap(page, "Post reply");
   await page.waitForURL("**/app/users/*");
   await see(page, "Sorry, the bridge was closed.");
-  expect(await page.getByRole("button", { name: "Reply", exact: true }).count()).toBe(0);
+  await expect.poll(() => page.getByRole("button", { name: "Reply", exact: true }).count()).toBe(0);
   await screenshot(page, "replied");
 });

@@ -74,7 +74,7 @@ test("each card shows its true cost by road, and marks a missed window and the w
   expect(await extraKm(page, "Across the river")).toBeGreaterThan(5);
   await cardOf(page, "Backwards").getByText("Against your direction").waitFor();
   await cardOf(page, "Rushed").getByText("would miss its window").waitFor();
-  expect(await page.getByText(/Against your direction|would miss/).count()).toBe(2);
+  await expect.poll(() => page.getByText(/Against your direction|would miss/).count()).toBe(2);
 
   await page.getByText("Across the river").click();
   await page.getByRole("button", { name: "Drop-off 2" }).waitFor();
@@ -100,7 +100,7 @@ test("several jobs make one trip, and accepting says which were won", async () =
   await postJob(app, "Spare keys", inTown(0.4, -0.5), inTown(-0.5, 1.8), { feeCents: 900, sizeClass: "S" });
   const { page, traveler } = await openRiverside();
   await see(page, /^\+\d+ min$/);
-  expect(await page.getByText("No street map here").count()).toBe(0);
+  await expect.poll(() => page.getByText("No street map here").count()).toBe(0);
   await inspect(page, "route-search");
 
   await tap(page, "Job 2: Birthday cake");
@@ -115,12 +115,9 @@ test("several jobs make one trip, and accepting says which were won", async () =
   await tap(page, "Review trip");
   await see(page, "Earn $25.20 with 2 jobs");
   await see(page, "Arrive");
-  expect(await page.getByText(/^(Pick up|Drop off) /).allInnerTexts()).toEqual([
-    "Pick up Desk lamp",
-    "Pick up Birthday cake",
-    "Drop off Birthday cake",
-    "Drop off Desk lamp",
-  ]);
+  await expect
+    .poll(() => page.getByText(/^(Pick up|Drop off) /).allInnerTexts())
+    .toEqual(["Pick up Desk lamp", "Pick up Birthday cake", "Drop off Birthday cake", "Drop off Desk lamp"]);
   await inspect(page, "route-search-trip");
 
   await setOffline(page, true);
@@ -159,14 +156,14 @@ test("a trip that cannot be made gives the reason, and the way out", async () =>
 
   await tap(page, "Review trip");
   await page.getByRole("alert").getByText("Rushed").waitFor();
-  expect(await page.getByRole("button", { name: "Accept 2 jobs" }).isDisabled()).toBe(true);
+  await expect.poll(() => page.getByRole("button", { name: "Accept 2 jobs" }).isDisabled()).toBe(true);
   await screenshot(page, "route-search-impossible");
   await tap(page, "Back");
   await see(page, "Won't fit");
   await tap(page, "Review trip");
   await tap(page, "Leave out that job");
   await see(page, "Pick up Desk lamp");
-  expect(await page.getByRole("button", { name: "Accept 1 job" }).isEnabled()).toBe(true);
+  await expect.poll(() => page.getByRole("button", { name: "Accept 1 job" }).isEnabled()).toBe(true);
 });
 
 test("a trip takes five jobs at most, and accepting first asks for a payout method", async () => {

@@ -118,7 +118,9 @@ test("a revoked session ends at sign-in, with nothing of the account left on the
   await app.server.guest.call(signOut, { body: user.tokens });
   await page.reload();
   await page.waitForURL("**/app/sign-in");
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Token|deliveries|Sample User/);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(/Token|deliveries|Sample User/);
 });
 
 test("a photo from the camera is stored as the profile's, and shown", async () => {

@@ -30,10 +30,9 @@ test("acceptance 4: an open Delivery is visible to a Traveler 3 km away with a 5
   await tap(page, "All jobs");
   await tap(page, "List");
   await see(page, "Box of books");
-  expect(await page.getByText(/^Pickup is/).allInnerTexts()).toEqual([
-    "Pickup is 1.5 km away",
-    "Pickup is 3.0 km away",
-  ]);
+  await expect
+    .poll(() => page.getByText(/^Pickup is/).allInnerTexts())
+    .toEqual(["Pickup is 1.5 km away", "Pickup is 3.0 km away"]);
   await screenshot(page, "traveler-home-list");
   await page.getByText("Box of books").click();
   await page.waitForURL(`**/jobs/${job.id}`);
@@ -111,7 +110,7 @@ test("a long list loads page by page and mounts only the rows in view; offline i
     return page.getByText("Parcel 45").isVisible();
   };
   await expect.poll(scrolledToEnd, { timeout: 30_000 }).toBe(true);
-  expect(await page.getByText(/^Parcel \d+$/).count()).toBeLessThan(25);
+  await expect.poll(() => page.getByText(/^Parcel \d+$/).count()).toBeLessThan(25);
 
   await setOffline(page, true);
   await see(page, "No connection");

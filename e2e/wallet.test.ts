@@ -35,7 +35,7 @@ test("acceptance 9: the receipts show the captured charge, and a pending earning
 
   await page.goto("profile/wallet");
   await wordsIn(page, "Balance").toMatch(/\$0\.00 Pending \$10\.40/);
-  expect(await page.getByRole("button", { name: "Request payout" }).isDisabled()).toBe(true);
+  await expect.poll(() => page.getByRole("button", { name: "Request payout" }).isDisabled()).toBe(true);
 
   const shipperPage = await app.open(shipper, `deliveries/${id}`);
   await wordsIn(shipperPage, "Receipt").toMatch(/Total paid \$13\.01 .*Charged to Test card 4242/);
