@@ -24,6 +24,17 @@ async function signIn(page, email) {
   await tap(page, "Continue");
 }
 
+/** The action sheet ignores taps while it slides in, and gives no sign of having stopped. */
+async function choosePhotoSource(page, name) {
+  const option = page.getByRole("button", { name, exact: true });
+  await option.waitFor();
+  const isStillOpen = async () => {
+    await option.click({ timeout: 1000 }).catch(() => undefined);
+    return option.isVisible();
+  };
+  await expect.poll(isStillOpen).toBe(false);
+}
+
 test("acceptance 1: a new account's Home says No deliveries yet", async () => {
   const page = await app.open(null);
   await page.waitForURL("**/app/sign-in");
@@ -36,7 +47,7 @@ test("acceptance 1: a new account's Home says No deliveries yet", async () => {
   await see(page, "Name needs at least 2 characters");
   await type(page, "Name", "Sample Shipper");
   await tap(page, "Add photo");
-  await choosePhoto(page, () => tap(page, "Choose from library"));
+  await choosePhoto(page, () => choosePhotoSource(page, "Choose from library"));
   await see(page, "Change photo");
   await screenshot(page, "profile-setup");
   await expectAccessible(page);
@@ -131,7 +142,7 @@ test("a photo from the camera is stored as the profile's, and shown", async () =
   });
   await tap(page, "Add photo");
   await screenshot(page, "photo-source-wide");
-  await tap(page, "Take a photo");
+  await choosePhotoSource(page, "Take a photo");
   await screenshot(page, "viewfinder-wide");
   await page.evaluate(() => {
     // The first frame is still on its way for the first tries of the shutter.
